@@ -1,0 +1,5 @@
+export interface RandomSource {
+  /** Returns a uniform value in [0, 1). */
+  getFloat: () => number;
+  createUuid: () => string;
+}

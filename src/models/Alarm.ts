@@ -1,0 +1,64 @@
+import { CALLER_IDS } from "@wakeline/common/callers/callerIds";
+import { DIFFICULTIES, TEST_TYPES } from "@wakeline/common/challenge/testTypes";
+import { z } from "zod";
+
+import { SCENE_IDS } from "./artIds";
+import { labelSchema, localDateSchema, timeOfDaySchema, weekdaysSchema } from "./primitives";
+import { QUIET_TONE_IDS } from "./tones";
+
+export const MAX_ALARM_COUNT = 100;
+
+const quietToneSchema = z.object({
+  toneId: z.enum(QUIET_TONE_IDS),
+  volume: z.number().min(0).max(1),
+});
+
+/** How an alarm wakes the sleeper. A profile stores the same fields as defaults. */
+export const wakeOptionsSchema = z.object({
+  callerId: z.enum([...CALLER_IDS, "random"]),
+  testType: z.enum([...TEST_TYPES, "callerChoice"]),
+  difficulty: z.enum(DIFFICULTIES),
+  ramp: z.boolean(),
+  quiet: z.boolean(),
+  quietTones: z.tuple([quietToneSchema, quietToneSchema, quietToneSchema]),
+  /** 0 means that the get-up proof is off. */
+  proofDelayMin: z.literal([0, 5, 10]),
+  proofRequiresWater: z.boolean(),
+  backgroundId: z.enum(SCENE_IDS),
+});
+
+export const alarmSchema = wakeOptionsSchema.extend({
+  id: z.string().min(1),
+  /** Unused while `isFajr` is true. */
+  time: timeOfDaySchema,
+  /** Empty for a one-time alarm. */
+  days: weekdaysSchema,
+  /** The date of a one-time alarm, stored when it is switched on. Null for a repeating alarm. */
+  date: localDateSchema.nullable(),
+  skippedDate: localDateSchema.nullable(),
+  label: labelSchema,
+  profileId: z.string().nullable(),
+  enabled: z.boolean(),
+  isFajr: z.boolean(),
+  appliesSuhoorOffset: z.boolean(),
+});
+
+export type QuietTone = z.infer<typeof quietToneSchema>;
+export type WakeOptions = z.infer<typeof wakeOptionsSchema>;
+export type Alarm = z.infer<typeof alarmSchema>;
+
+export const DEFAULT_WAKE_OPTIONS: WakeOptions = {
+  callerId: "coach",
+  testType: "math",
+  difficulty: "standard",
+  ramp: true,
+  quiet: false,
+  quietTones: [
+    { toneId: "bowl", volume: 0.2 },
+    { toneId: "harp", volume: 0.35 },
+    { toneId: "marimba", volume: 0.5 },
+  ],
+  proofDelayMin: 5,
+  proofRequiresWater: false,
+  backgroundId: "mountainLake",
+};
