@@ -1,4 +1,9 @@
-/** The situations in a call for which each caller has lines. */
+/**
+ * The situations in a call for which each caller has lines.
+ *
+ * A `prompt` line precedes the question of any test. `correctAnswer` can occur before the last
+ * question. A call closes with `callEnd` after a passed test, or with `giveUp` after a give-up.
+ */
 export const CUES = [
   "greeting",
   "prompt",
