@@ -29,7 +29,9 @@ const layerZones = LAYERS.flatMap((target, index) =>
     })),
 );
 
-const featurePaths = readdirSync(`${__dirname}/src/features`).map((name) => `src/features/${name}`);
+const featurePaths = readdirSync(`${__dirname}/src/features`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => `src/features/${entry.name}`);
 
 const featureZones = featurePaths.map((from) => ({
   target: ["src/app", "src/navigation", ...featurePaths.filter((path) => path !== from)],

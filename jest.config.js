@@ -1,5 +1,6 @@
 const UNTRANSPILED_PACKAGES = [
   "@react-native[^/]*",
+  "@material",
   "@react-navigation",
   "react-native[^/]*",
   "adhan",
@@ -43,7 +44,13 @@ module.exports = {
       ],
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/setupAppTests.ts"],
-      transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js" },
+      transform: {
+        "^.+\\.(js|ts|tsx)$": [
+          "babel-jest",
+          { plugins: ["@babel/plugin-transform-dynamic-import"] },
+        ],
+        "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
+      },
       transformIgnorePatterns,
     },
   ],

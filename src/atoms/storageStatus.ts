@@ -1,0 +1,7 @@
+import { atom } from "jotai";
+
+/** Keys whose last read failed. Their atoms hold defaults, so writing them is refused. */
+export const unreadableKeysAtom = atom<string[]>([]);
+
+/** Keys that have invalid records in quarantine. */
+export const quarantinedKeysAtom = atom<string[]>([]);

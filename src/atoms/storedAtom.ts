@@ -1,0 +1,74 @@
+import { type Atom, atom, type PrimitiveAtom } from "jotai";
+
+import type { DocumentDefinition } from "../core/storage/documents";
+import type { Services } from "./Services";
+import { unreadableKeysAtom } from "./storageStatus";
+
+type StorageServices = Pick<Services, "documents" | "logError" | "store">;
+
+/** The operations of a stored atom that do not depend on the type of its value. */
+export interface AnyStoredAtom extends Atom<unknown> {
+  key: string;
+  /** Loads the stored value. A failure is reported through `unreadableKeysAtom`. */
+  hydrate(services: StorageServices): Promise<void>;
+  /** Removes the stored value and restores the default. */
+  erase(services: StorageServices): Promise<void>;
+}
+
+export interface StoredAtom<T> extends Atom<T>, Omit<AnyStoredAtom, keyof Atom<unknown>> {
+  /** Sets the value at once, then writes it. If the write fails, it rolls back and rejects. */
+  update(services: StorageServices, updateValue: (value: T) => T): Promise<void>;
+}
+
+/** Creates a synchronous, read-only atom that mirrors one storage key. */
+export function createStoredAtom<T>(document: DocumentDefinition<T>): StoredAtom<T> {
+  const { key, defaultValue } = document;
+  const currentAtom: PrimitiveAtom<T> = atom(defaultValue);
+  const committedAtom: PrimitiveAtom<T> = atom(defaultValue);
+
+  function setLoadedValue({ store }: StorageServices, value: T): void {
+    store.set(committedAtom, value);
+    store.set(currentAtom, value);
+    store.set(unreadableKeysAtom, (keys) => keys.filter((other) => other !== key));
+  }
+
+  async function hydrate(services: StorageServices): Promise<void> {
+    try {
+      setLoadedValue(services, await services.documents.read(document));
+    } catch (error) {
+      services.logError(`Reading key "${key}" failed`, error);
+      services.store.set(unreadableKeysAtom, (keys) => [...new Set([...keys, key])]);
+    }
+  }
+
+  async function erase(services: StorageServices): Promise<void> {
+    await services.documents.remove(key);
+    setLoadedValue(services, defaultValue);
+  }
+
+  async function update(
+    { documents, store }: StorageServices,
+    updateValue: (value: T) => T,
+  ): Promise<void> {
+    if (store.get(unreadableKeysAtom).includes(key)) {
+      throw new Error(`Key "${key}" cannot be written, because reading it failed`);
+    }
+    const value = updateValue(store.get(currentAtom));
+    // The write is queued first, so that it precedes any write that a subscriber starts.
+    const write = documents.write(document, value);
+    store.set(currentAtom, value);
+    try {
+      await write;
+      store.set(committedAtom, value);
+    } catch (error) {
+      const isLatestUpdate = store.get(currentAtom) === value;
+      if (isLatestUpdate) store.set(currentAtom, store.get(committedAtom));
+      throw error;
+    }
+  }
+
+  return Object.assign(
+    atom((get) => get(currentAtom)),
+    { key, hydrate, erase, update },
+  );
+}
