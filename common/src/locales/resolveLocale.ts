@@ -1,4 +1,4 @@
-import { DEFAULT_LOCALE_TAG } from "./locales";
+import { DEFAULT_LOCALE_TAG, LOCALE_TAGS, type LocaleTag } from "./locales";
 
 /** Legacy, macrolanguage and sibling codes, with the supported language that serves them. */
 const LANGUAGE_ALIASES = new Map([
@@ -49,4 +49,9 @@ export function resolveLocale<Tag extends string>(
     if (tag !== undefined) return tag;
   }
   return DEFAULT_LOCALE_TAG;
+}
+
+/** Returns the call language that serves `languageTag`, or English. */
+export function resolveCallLocale(languageTag: string): LocaleTag {
+  return resolveLocale([languageTag], LOCALE_TAGS);
 }

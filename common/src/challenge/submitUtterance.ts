@@ -1,0 +1,30 @@
+import { advanceAfterCorrect, advanceAfterIncorrect, type TestStep } from "./advanceTest";
+import type { Grade } from "./Challenge";
+import { classifyReply, type ReplyCue } from "./classifyReply";
+import { gradeAnswer } from "./gradeAnswer";
+import { getActiveChallenge, type TestProgress } from "./TestProgress";
+
+export interface UtteranceResult extends TestStep {
+  grade: Grade;
+  cue: ReplyCue;
+}
+
+/** Grades one spoken or typed utterance together with those kept before it. Pure. */
+export function submitUtterance(
+  progress: TestProgress,
+  utterance: string,
+  locale: string,
+): UtteranceResult {
+  const challenge = getActiveChallenge(progress);
+  const utterances = [...progress.utterances, utterance];
+  const grade = gradeAnswer(challenge, utterances, locale);
+  const cue = classifyReply({ challenge, utterance, grade, locale });
+
+  if (grade === "correct") return { ...advanceAfterCorrect(progress), grade, cue };
+  if (grade === "incorrect") {
+    return { progress: advanceAfterIncorrect(progress, locale), isPassed: false, grade, cue };
+  }
+  // Silence is not kept, so that it does not use up MAX_UTTERANCE_COUNT.
+  const nextProgress = cue === "noInput" ? progress : { ...progress, utterances };
+  return { progress: nextProgress, isPassed: false, grade, cue };
+}
