@@ -36,8 +36,11 @@ export const alarmSchema = wakeOptionsSchema.extend({
   /** The date of a one-time alarm, stored when it is switched on. Null for a repeating alarm. */
   date: localDateSchema.nullable(),
   skippedDate: localDateSchema.nullable(),
+  /** An occurrence rings once, even if travel or a new Fajr time moves it into the future again. */
+  lastFiredOccurrenceId: z.string().nullable(),
   label: labelSchema,
   profileId: z.string().nullable(),
+  /** A one-time alarm also counts as off once its date has passed. */
   enabled: z.boolean(),
   isFajr: z.boolean(),
   appliesSuhoorOffset: z.boolean(),
@@ -62,3 +65,20 @@ export const DEFAULT_WAKE_OPTIONS: WakeOptions = {
   proofRequiresWater: false,
   backgroundId: "mountainLake",
 };
+
+export function createDefaultAlarm(id: string): Alarm {
+  return {
+    ...DEFAULT_WAKE_OPTIONS,
+    id,
+    time: "07:00",
+    days: [],
+    date: null,
+    skippedDate: null,
+    lastFiredOccurrenceId: null,
+    label: "",
+    profileId: null,
+    enabled: true,
+    isFajr: false,
+    appliesSuhoorOffset: true,
+  };
+}

@@ -1,0 +1,47 @@
+import type { TFunction } from "i18next";
+
+import type { Settings } from "../../models/Settings";
+import type { Formatter } from "../i18n/createFormatter";
+import type { Clock } from "../platform/Clock";
+import type { ScheduledAlarmTexts } from "../platform/Notifier";
+import { createPlanningWindow, PLANNED_DAY_COUNT, type PlanningWindow } from "./planningWindow";
+
+interface PlanInputs {
+  clock: Clock;
+  formatter: Formatter;
+  settings: Settings;
+  t: TFunction;
+}
+
+/** What every planner needs besides its own records. */
+export interface PlanContext extends Omit<PlanInputs, "clock"> {
+  window: PlanningWindow;
+  bootId: string;
+  monotonicMs: number;
+  createTexts: (title: string, body: string) => ScheduledAlarmTexts;
+}
+
+export function createPlanContext({ clock, formatter, settings, t }: PlanInputs): PlanContext {
+  const sharedTexts = {
+    openAction: t("common.open"),
+    stopAction: t("common.stop"),
+    sumPrompt: t("system.sumPrompt"),
+    sumIncorrect: t("system.sumIncorrect"),
+    sumSubmit: t("numberPad.submit"),
+    sumDelete: t("numberPad.erase"),
+    missedTitle: t("system.missedTitle"),
+    scheduleExpiry: t("system.scheduleExpiry"),
+    ringChannelName: t("tabs.Alarms"),
+    reminderChannelName: t("system.reminderChannelName"),
+  };
+
+  return {
+    formatter,
+    settings,
+    t,
+    window: createPlanningWindow(clock.getNowMs(), clock.getTimeZone(), PLANNED_DAY_COUNT),
+    bootId: clock.getBootId(),
+    monotonicMs: clock.getMonotonicMs(),
+    createTexts: (title, body) => ({ ...sharedTexts, title, body }),
+  };
+}
