@@ -68,6 +68,12 @@ module.exports = typescript.config(
     },
     rules: {
       eqeqeq: "error",
+      // Libraries take the app's theme and route types through declaration merging.
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
+      "@typescript-eslint/no-namespace": ["error", { allowDeclarations: true }],
       "no-nested-ternary": "error",
       "react-hooks/exhaustive-deps": "error",
       "react-hooks/rules-of-hooks": "error",

@@ -1,10 +1,14 @@
-import { type Atom, atom, type PrimitiveAtom } from "jotai";
+import { type Atom, atom, type createStore, type PrimitiveAtom } from "jotai";
 
+import type { AppDependencies } from "../core/platform/AppDependencies";
+import type { DocumentStore } from "../core/storage/createDocumentStore";
 import type { DocumentDefinition } from "../core/storage/documents";
-import type { Services } from "./Services";
 import { unreadableKeysAtom } from "./storageStatus";
 
-type StorageServices = Pick<Services, "documents" | "logError" | "store">;
+interface StorageServices extends Pick<AppDependencies, "logError"> {
+  documents: DocumentStore;
+  store: ReturnType<typeof createStore>;
+}
 
 /** The operations of a stored atom that do not depend on the type of its value. */
 export interface AnyStoredAtom extends Atom<unknown> {
