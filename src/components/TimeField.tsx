@@ -1,0 +1,114 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
+
+import {
+  addMinutesToTime,
+  createTimeDraft,
+  parseTimeDraft,
+  type TimeDraft,
+} from "../core/time/timeDraft";
+import { useFormatter } from "../hooks/useFormatter";
+import { radius } from "../theme/tokens";
+import { typography } from "../theme/typography";
+import { AppText } from "./AppText";
+import { FieldError } from "./FieldError";
+import { IconAction } from "./IconAction";
+import { CenteredColumn, LeftToRight, Row } from "./layout";
+import { SegmentedControl } from "./SegmentedControl";
+
+const STEP_MINUTES = { hour: 60, minute: 1 };
+const PERIODS = ["am", "pm"] as const;
+
+interface TimeFieldProps {
+  value: TimeDraft;
+  onChange: (value: TimeDraft) => void;
+}
+
+const DigitInput = styled.TextInput<{ $isInvalid: boolean }>`
+  width: 96px;
+  height: 80px;
+  padding: 0;
+  border-radius: ${radius.md}px;
+  background-color: ${({ theme, $isInvalid }) => ($isInvalid ? theme.colors.errorContainer : theme.colors.primaryContainer)};
+  color: ${({ theme, $isInvalid }) => ($isInvalid ? theme.colors.onErrorContainer : theme.colors.onPrimaryContainer)};
+  font-family: ${typography.displayLarge.fontFamily};
+  font-size: ${typography.displayLarge.fontSize}px;
+  text-align: center;
+`;
+
+/** Edits a time by typing or stepping, and says why an invalid one is invalid. */
+export function TimeField({ value, onChange }: TimeFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { localizeDigits } = useFormatter();
+  const { time, violatedRange } = parseTimeDraft(value);
+
+  function stepTime(minuteCount: number): void {
+    if (time === null) return;
+    onChange(
+      createTimeDraft(addMinutesToTime(time, minuteCount), {
+        uses24HourClock: value.period === null,
+      }),
+    );
+  }
+
+  function renderInput(name: "hour" | "minute"): ReactNode {
+    const field = t(`time.${name}`);
+    return (
+      <CenteredColumn>
+        <IconAction
+          icon="chevron-up"
+          label={t("time.increase", { field })}
+          disabled={time === null}
+          onPress={() => stepTime(STEP_MINUTES[name])}
+        />
+        <DigitInput
+          aria-label={field}
+          inputMode="numeric"
+          maxLength={2}
+          selectTextOnFocus
+          allowFontScaling={false}
+          $isInvalid={violatedRange?.field === name}
+          value={localizeDigits(value[`${name}Text`])}
+          onChangeText={(text: string) => onChange({ ...value, [`${name}Text`]: text })}
+        />
+        <IconAction
+          icon="chevron-down"
+          label={t("time.decrease", { field })}
+          disabled={time === null}
+          onPress={() => stepTime(-STEP_MINUTES[name])}
+        />
+      </CenteredColumn>
+    );
+  }
+
+  return (
+    <CenteredColumn>
+      <LeftToRight>
+        <Row $gap="sm">
+          {renderInput("hour")}
+          <AppText aria-hidden variant="displayMedium" allowFontScaling={false}>
+            :
+          </AppText>
+          {renderInput("minute")}
+          {value.period !== null && (
+            <SegmentedControl
+              direction="column"
+              options={PERIODS.map((period) => ({ value: period, label: t(`time.${period}`) }))}
+              value={value.period}
+              onChange={(period) => onChange({ ...value, period })}
+            />
+          )}
+        </Row>
+      </LeftToRight>
+      {violatedRange && (
+        <FieldError
+          message={t("time.outOfRange", {
+            ...violatedRange,
+            field: t(`time.${violatedRange.field}`),
+          })}
+        />
+      )}
+    </CenteredColumn>
+  );
+}
