@@ -6,3 +6,7 @@ jest.mock(
 );
 
 setUpTests();
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+});
