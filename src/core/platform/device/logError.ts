@@ -1,0 +1,3 @@
+export function logError(message: string, error: unknown): void {
+  console.warn(message, error);
+}
