@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { useServices } from "../../hooks/useServices";
 import { MeasuredOverlay } from "./drawing/MeasuredOverlay";
+import { isFullScreen } from "./scenes/sceneLayout";
 
 type ScrimStop = [location: number, opacity: number];
 
@@ -23,16 +24,13 @@ const CARD_STOPS: ScrimStop[] = [
   [1, 0.58],
 ];
 
-const MIN_FULL_SCREEN_HEIGHT_RATIO = 1.7;
-
 /** Darkens the `Scene` under it until white text has a contrast of at least 4.5:1. */
 export const SceneScrim = memo(function SceneScrim(): ReactElement {
   const { Gradient } = useServices();
   return (
     <MeasuredOverlay>
-      {({ width, height }) => {
-        const stops =
-          height / width >= MIN_FULL_SCREEN_HEIGHT_RATIO ? FULL_SCREEN_STOPS : CARD_STOPS;
+      {(size) => {
+        const stops = isFullScreen(size) ? FULL_SCREEN_STOPS : CARD_STOPS;
         return (
           <Gradient
             colors={stops.map(([, opacity]) => `rgba(14, 4, 30, ${opacity})`)}

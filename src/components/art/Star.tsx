@@ -9,6 +9,9 @@ import { FacetedStar } from "./shapes/FacetedStar";
 const STAR_CENTER: Point = [60, 65];
 const STAR_RADIUS = 54;
 
+/** A mid-tone that is visible on both light and dark pages. */
+const HOLLOW_STAR_COLOR = "#7C8F9E";
+
 interface StarProps {
   isEarned: boolean;
   size: number;
@@ -25,7 +28,7 @@ export const Star = memo(function Star({ isEarned, size }: StarProps): ReactElem
           d={getStarPath(STAR_CENTER, STAR_RADIUS, 29, 5)}
           fill={SILVER.shade}
           fillOpacity={0.18}
-          stroke="#7C8F9E"
+          stroke={HOLLOW_STAR_COLOR}
           strokeWidth={6}
           strokeLinejoin="round"
         />

@@ -40,7 +40,7 @@ export const CREAM: ColorRamp = {
   deep: "#C4A273",
 };
 export const DIAMOND: ColorRamp = {
-  light: "#E4FAFF",
+  light: "#CFF2FF",
   base: "#96DFF7",
   shade: "#5FAAE8",
   deep: "#5A6BD0",
@@ -70,9 +70,9 @@ export const PLUM: ColorRamp = {
   deep: "#402C6B",
 };
 export const SILVER: ColorRamp = {
-  light: "#F1F6F9",
-  base: "#BFCED8",
-  shade: "#8C9FB0",
+  light: "#DCE6ED",
+  base: "#B2C2CE",
+  shade: "#8497A9",
   deep: "#586B80",
 };
 export const TEAL: ColorRamp = {

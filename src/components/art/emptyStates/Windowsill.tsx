@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { Ellipse, G, Path, Rect } from "react-native-svg";
+import { Ellipse, Path, Rect } from "react-native-svg";
 
 import { Clip } from "../drawing/Clip";
 import { GradientPath } from "../drawing/GradientPath";
 import { AQUA, CREAM, GOLD, NAVY, SKIES, TEAL, WOOD } from "../drawing/palette";
 import { getCloudPath, getCrescentPath } from "../drawing/silhouettes";
+import { Standing } from "../drawing/Standing";
 import { Stroke } from "../drawing/Stroke";
 import { StarField } from "../shapes/StarField";
 import { Sun } from "../shapes/Sun";
@@ -13,7 +14,7 @@ const PANE_PATH = "M17 102V49a43 43 0 0 1 86 0v53z";
 
 interface WindowsillProps {
   sky: keyof typeof SKIES;
-  /** A full-size drawing that stands on y = 112. It is scaled to stand on the sill. */
+  /** The object that stands on the sill, drawn to fill an `Artboard`. */
   children: ReactNode;
 }
 
@@ -37,7 +38,7 @@ export function Windowsill({ sky, children }: WindowsillProps): ReactElement {
         ) : (
           <>
             <StarField bounds={{ x: 22, y: 8, width: 84, height: 56 }} starCount={14} />
-            <Path d={getCrescentPath([36, 29], 7)} fill={GOLD.light} />
+            <Path d={getCrescentPath([40, 23], 6)} fill={GOLD.light} />
           </>
         )}
         <Path d="M16 80q14-10 34 0t54-8v20H16z" fill={landscape.light} />
@@ -48,7 +49,9 @@ export function Windowsill({ sky, children }: WindowsillProps): ReactElement {
       <Path d="M13 107h94l-3 6H16z" fill={WOOD.shade} />
       <Rect x={7} y={101} width={106} height={7} rx={2.5} fill={WOOD.light} />
       <Ellipse cx={64} cy={103} rx={27} ry={1.8} fill={WOOD.shade} fillOpacity={0.6} />
-      <G transform="translate(21.2 26.8) scale(.68)">{children}</G>
+      <Standing base={[61, 103]} scale={0.68}>
+        {children}
+      </Standing>
     </>
   );
 }

@@ -29,7 +29,7 @@ export function AlarmPermissionArt(): ReactElement {
       </Porthole>
       <G transform="rotate(12 60 22)">
         <Stroke d={getEllipsePath([60, 26], 4, 6)} color={GOLD.shade} width={2.8} />
-        <Ellipse cx={64} cy={77} rx={27} ry={5.5} transform="translate(-4 0)" fill={GOLD.deep} />
+        <Ellipse cx={60} cy={77} rx={27} ry={5.5} fill={GOLD.deep} />
         <Stroke d="M68 82q5 8 16 9" color={CORAL.base} width={3} />
         <SpherePath d={getCirclePath([66, 81], 5.5)} ramp={BRONZE} />
         <CylinderPath

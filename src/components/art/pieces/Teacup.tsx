@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Circle, Ellipse, Path } from "react-native-svg";
 
 import { getCirclePath, getPolarPoint, repeatPathRadially } from "../drawing/geometry";
-import { AQUA, BRONZE, CORAL, CREAM, GOLD, TEAL } from "../drawing/palette";
+import { AQUA, BLUE, BRONZE, CORAL, CREAM, GOLD } from "../drawing/palette";
 import { CylinderPath, SpherePath } from "../drawing/shading";
 import { getLeafPath } from "../drawing/silhouettes";
 import { Stroke } from "../drawing/Stroke";
@@ -16,11 +16,11 @@ export function Teacup(): ReactElement {
         width={3.4}
         opacity={0.8}
       />
-      <Path d="M40 106h38l-3 6H43z" fill={TEAL.shade} />
-      <CylinderPath d="M10 99h98q-10 10-30 10H40q-20 0-30-10z" ramp={TEAL} />
+      <Path d="M40 106h38l-3 6H43z" fill={GOLD.deep} />
+      <CylinderPath d="M10 99h98q-10 10-30 10H40q-20 0-30-10z" ramp={GOLD} />
       <Stroke d="M11 99h96" color={GOLD.base} width={2.6} />
       <Stroke d="M91 64c20-8 20 22-9 22" color={GOLD.shade} width={5} />
-      <SpherePath d="M22 56h72c0 20-8 32-22 38l2 4H42l2-4c-14-6-22-18-22-38z" ramp={AQUA} />
+      <SpherePath d="M22 56h72c0 20-8 32-22 38l2 4H42l2-4c-14-6-22-18-22-38z" ramp={BLUE} />
       <Path
         d={
           getLeafPath([48, 80], 14, -70) +
@@ -28,15 +28,15 @@ export function Teacup(): ReactElement {
           getLeafPath([48, 80], 10, -120) +
           getLeafPath([66, 80], 10, 120)
         }
-        fill={TEAL.base}
+        fill={AQUA.base}
       />
       <Path
         d={repeatPathRadially(6, (angleDeg) =>
           getCirclePath(getPolarPoint([57, 79], 5.6, angleDeg), 3.8),
         )}
-        fill={CORAL.base}
+        fill={CREAM.light}
       />
-      <Circle cx={57} cy={79} r={3.4} fill={GOLD.light} />
+      <Circle cx={57} cy={79} r={3.4} fill={CORAL.base} />
       <Ellipse
         cx={58}
         cy={56}

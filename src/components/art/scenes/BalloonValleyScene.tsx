@@ -65,18 +65,27 @@ export function BalloonValleyScene(): ReactElement {
         colors={["#8C6AA0", "#3F6F8C", "#1F5568", "#123C52"]}
       />
       <GradientPath
-        d="M214 354c-60 14 30 28-10 52s-70 44-30 86 20 70-30 130-30 140-30 222h170c-10-90-76-130-50-200s46-100-14-144 40-60 22-90-50-24-22-36z"
+        d="M204 351c-40 14 34 26-4 44-20 10-60 10-90 20v429h190V410c-40-4-70-4-62-20 10-22-50-26-28-39z"
         colors={["#F0B0A0", "#6A86BA", "#35609A", "#22447A"]}
       />
 
       {/* Hills, from far to near */}
-      <GradientPath d="M390 362q-90 0-160 62 70 30 160 30z" colors={["#4F7F8F", "#3A6585"]} />
-      <GradientPath d="M0 366q110 0 186 52-70 50-186 50z" colors={["#5F8A8C", "#366482"]} />
+      <GradientPath
+        d="M390 362q-90 0-160 62 20 10 34 14-40 10 0 50h126z"
+        colors={["#4F7F8F", "#3A6585"]}
+      />
+      <GradientPath
+        d="M0 366q110 0 186 52c-30 20-60 30-44 60s-10 50-10 90H0z"
+        colors={["#5F8A8C", "#366482"]}
+      />
       <Path
         d={getCypressRowPath([24, 374], [12, 1], 40) + getCypressRowPath([370, 370], [-11, 2], 32)}
         fill="#2B4A6E"
       />
-      <GradientPath d="M390 440q-110 0-178 76 40 110 178 120z" colors={["#3F8578", "#1B5060"]} />
+      <GradientPath
+        d="M390 440q-110 0-178 76c10 50 70 80 62 130s0 60 0 80h116z"
+        colors={["#3F8578", "#1B5060"]}
+      />
       <Stroke
         d={repeatPath(
           6,
@@ -92,7 +101,7 @@ export function BalloonValleyScene(): ReactElement {
         fill={WINE.shade}
       />
       <Path d={getCypressRowPath([386, 452], [-10, 1], 62)} fill="#143E50" />
-      <GradientPath d="M0 510q120 6 190 96-40 130-190 150z" colors={["#2C7468", "#103C4C"]} />
+      <GradientPath d="M0 510q120 6 190 96c0 50-70 80-50 150H0z" colors={["#2C7468", "#103C4C"]} />
       <Stroke
         d={repeatPath(
           6,

@@ -85,7 +85,7 @@ export function BambooForestScene(): ReactElement {
       <Sun center={[118, 244]} radius={28} color={CREAM.base} />
       <GradientPath
         d="M0 290l14-34q12-16 22 0l12 38 26-10 20 14 34-6 14-22q10-10 16 4l8 14 10-52q12-22 24 0l8 30q12-12 18 4l12 30 60-10 16-62q14-24 26 0l12 44q14-18 22 2l16 20v90H0z"
-        colors={["#4F9A84", "#D2E0A2"]}
+        colors={["#4A957F", "#93C193", "#B5D39C"]}
       />
       <Path
         d="M190 226q6 2 10 10l8 30-6 40-8-30 2-22zM329 216q7 3 11 12l12 44-8 30-10-36 3-24z"

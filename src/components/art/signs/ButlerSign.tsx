@@ -35,10 +35,10 @@ export function ButlerSign(): ReactElement {
           fill={INK}
         />
       </Bust>
-      <Path d="M45 35c-9 3-12 13-7 22l4 5c-1-10 3-15 3-27z" fill={SILVER.light} />
-      <Path d="M75 35c9 3 12 13 7 22l-4 5c1-10-3-15-3-27z" fill={SILVER.base} />
+      <Path d="M45 35c-9 3-12 13-7 22l4 5c-1-10 3-15 3-27z" fill={CREAM.light} />
+      <Path d="M75 35c9 3 12 13 7 22l-4 5c1-10-3-15-3-27z" fill={SILVER.light} />
       <Stroke d="M50 35q3-4 9-4" color={SKIN_TONES.tan.light} width={2.8} />
-      <Stroke d="M45.5 48q4-5 10-3M64.5 44q6-3 10 2" color={SILVER.light} width={3} />
+      <Stroke d="M45.5 48q4-5 10-3M64.5 44q6-3 10 2" color={CREAM.light} width={3} />
       <Stroke d="M46.5 55q4 4 8.5 0M65 55q4.5 4 8.5 0" color={INK} width={1.8} />
       <Circle
         cx={69.3}
@@ -52,11 +52,12 @@ export function ButlerSign(): ReactElement {
       <Stroke d="M76 59q6 18-1 33" color={GOLD.base} width={0.9} />
       <Path
         d="M60 68c-6-5-10 4-18-2 0 10 13 11 18 5 5 6 18 5 18-5-8 6-12-3-18 2z"
-        fill={SILVER.light}
+        fill={CREAM.light}
       />
       <Stroke d="M57 77.5h6" color={SKIN_TONES.tan.deep} width={1.6} />
       <G transform="translate(5 3)">
-        <Stroke d="M21 93l8 4 6-4M29 97v8" color={CREAM.light} width={4} />
+        <Path d="M17 91h20q1 3-3 4l-2 7h-9l1-5q-7-1-7-6z" fill={CREAM.light} />
+        <Path d="M22 100h11v12H22z" fill={INK} />
         <Circle cx={28} cy={74.5} r={2.2} fill={SILVER.light} />
         <SpherePath d="M15 89a13 13 0 0 1 26 0z" ramp={SILVER} />
         <Stroke d="M20 85q1-4 6-5.5M13 90.5h30" color={SILVER.light} width={2.4} />
