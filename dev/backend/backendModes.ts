@@ -5,7 +5,7 @@ export const BACKEND_MODE_PATH = "/debug/mode";
 
 /**
  * How the fake call server treats a call: `delay` opens it after the app's timeout, `refuse`
- * answers 429, `drop` cuts the socket after the greeting, and `error` reports an AI failure.
+ * answers 429, `drop` cuts the socket after 2 s, and `error` reports an AI failure.
  */
 export const BACKEND_MODES = ["normal", "delay", "refuse", "drop", "error"] as const;
 
