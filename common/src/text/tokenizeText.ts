@@ -31,3 +31,8 @@ export function tokenizeText(text: string, locale: string): string[] {
 export function hasUnspacedScript(text: string): boolean {
   return UNSPACED_CHARACTER_PATTERN.test(text);
 }
+
+/** Returns the tokens of `phrase` without separators, for look-ups that ignore spacing. */
+export function getPhraseKey(phrase: string, locale: string): string {
+  return tokenizeText(phrase, locale).join("");
+}

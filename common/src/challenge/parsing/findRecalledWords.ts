@@ -1,6 +1,7 @@
 import { splitList } from "../../locales/CallContent";
 import { createPhraseMatcher } from "./createPhraseMatcher";
-import { getPhraseKey, type Lexicon } from "./getLexicon";
+import { getPhraseKey } from "../../text/tokenizeText";
+import type { Lexicon } from "./getLexicon";
 import type { Term } from "./parseReply";
 
 interface Recall {

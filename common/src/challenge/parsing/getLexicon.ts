@@ -3,7 +3,7 @@ import { NUMBER_WORD_LOADERS } from "../../locales/generated/numberWords";
 import { getCallContent } from "../../locales/getCallContent";
 import { DEFAULT_LOCALE_TAG, type LocaleTag } from "../../locales/locales";
 import { resolveCallLocale } from "../../locales/resolveLocale";
-import { tokenizeText } from "../../text/tokenizeText";
+import { getPhraseKey } from "../../text/tokenizeText";
 import { getOperatorWord } from "../arithmetic";
 import { createNumberMatcher } from "./createNumberMatcher";
 import { createPhraseMatcher, type PhraseMatcher } from "./createPhraseMatcher";
@@ -34,11 +34,6 @@ export interface Lexicon {
 }
 
 const lexiconByLocale = new Map<LocaleTag, Lexicon>();
-
-/** Returns `phrase` in the form that a PhraseMatcher looks up. */
-export function getPhraseKey(phrase: string, locale: LocaleTag): string {
-  return tokenizeText(phrase, locale).join("");
-}
 
 function collapseRepeatedLetters(token: string): string {
   return token.replace(/(.)\1+/g, "$1");
