@@ -1,8 +1,9 @@
 import { existsSync, readFileSync } from "node:fs";
-import { basename, join } from "node:path";
+import { join } from "node:path";
 
 import { codegenConfig } from "../../package.json";
-import { listFiles, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { SOURCE_DIRECTORY } from "./checkIosPaths";
+import { listFiles } from "./listFiles";
 
 const MODULE_DIRECTORY = join(SOURCE_DIRECTORY, "Modules");
 
@@ -41,8 +42,7 @@ function checkModule(protocol: string, moduleName: string, className: string): s
 export function checkIosModules(codegenDirectory: string): string[] {
   const headerName = `${codegenConfig.name}.h`;
   // Android's output has a header of the same name, without Objective-C protocols.
-  const specHeader = listFiles(codegenDirectory, [".h"])
-    .filter((path) => basename(path) === headerName)
+  const specHeader = listFiles(codegenDirectory, headerName)
     .map((path) => readFileSync(path, "utf8"))
     .find((source) => source.includes("@protocol"));
   if (!specHeader) return [`${codegenDirectory} holds no iOS ${headerName}`];

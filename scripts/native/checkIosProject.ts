@@ -4,7 +4,8 @@ import { join, resolve } from "node:path";
 
 import { z } from "zod";
 
-import { FONT_DIRECTORY, IOS_DIRECTORY, listFiles, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { FONT_DIRECTORY, IOS_DIRECTORY, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { listFiles } from "./listFiles";
 
 const PROJECT_PATH = join(IOS_DIRECTORY, "Wakeline.xcodeproj", "project.pbxproj");
 
@@ -86,12 +87,15 @@ export function checkIosProject(): string[] {
       .map((path) => `${PROJECT_PATH} refers to ${path}, which does not exist`),
     ...checkBuildPhase(
       "PBXSourcesBuildPhase",
-      listFiles(SOURCE_DIRECTORY, [".swift", ".m", ".mm"]),
+      [".swift", ".m", ".mm"].flatMap((suffix) => listFiles(SOURCE_DIRECTORY, suffix)),
     ),
     ...checkBuildPhase("PBXResourcesBuildPhase", [
-      ...listFiles(SOURCE_DIRECTORY, [".storyboard", ".xcassets", ".xcprivacy", ".xcstrings"]),
-      ...listFiles(FONT_DIRECTORY, [".ttf"]),
-      ...listFiles(join("assets", "ios-alarm-sounds"), [".caf"]),
+      ...[".storyboard", ".xcprivacy", ".xcstrings"].flatMap((suffix) =>
+        listFiles(SOURCE_DIRECTORY, suffix),
+      ),
+      ...listFiles(FONT_DIRECTORY, ".ttf"),
+      ...listFiles(join("assets", "ios-alarm-sounds"), ".caf"),
+      join(SOURCE_DIRECTORY, "Images.xcassets"),
       join("assets", "sounds"),
     ]),
   ];

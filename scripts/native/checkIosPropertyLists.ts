@@ -4,7 +4,8 @@ import { basename, join } from "node:path";
 import plist from "plist";
 import { z } from "zod";
 
-import { FONT_DIRECTORY, listFiles, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { FONT_DIRECTORY, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { listFiles } from "./listFiles";
 
 const INFO_PATH = join(SOURCE_DIRECTORY, "Info.plist");
 const CATALOG_PATH = join(SOURCE_DIRECTORY, "InfoPlist.xcstrings");
@@ -34,7 +35,7 @@ function checkInfoValues(): string[] {
   const info = infoSchema.parse(readPropertyList(INFO_PATH));
   const catalog = catalogSchema.parse(JSON.parse(readFileSync(CATALOG_PATH, "utf8")));
 
-  const fontProblems = listFiles(FONT_DIRECTORY, [".ttf"])
+  const fontProblems = listFiles(FONT_DIRECTORY, ".ttf")
     .filter((path) => !info.UIAppFonts.includes(basename(path)))
     .map((path) => `${path} is not in UIAppFonts of ${INFO_PATH}`);
 
@@ -47,6 +48,8 @@ function checkInfoValues(): string[] {
 }
 
 export function checkIosPropertyLists(): string[] {
-  const syntaxProblems = listFiles(SOURCE_DIRECTORY, [".plist", ".xcprivacy"]).flatMap(checkSyntax);
+  const syntaxProblems = [".plist", ".xcprivacy"]
+    .flatMap((suffix) => listFiles(SOURCE_DIRECTORY, suffix))
+    .flatMap(checkSyntax);
   return syntaxProblems.length > 0 ? syntaxProblems : checkInfoValues();
 }

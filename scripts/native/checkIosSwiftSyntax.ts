@@ -3,7 +3,8 @@ import { readFileSync } from "node:fs";
 import swift from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
 
-import { listFiles, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { SOURCE_DIRECTORY } from "./checkIosPaths";
+import { listFiles } from "./listFiles";
 
 registerDynamicLanguage({ swift });
 
@@ -15,7 +16,7 @@ function findSyntaxErrors(node: SgNode): SgNode[] {
 }
 
 export function checkIosSwiftSyntax(): string[] {
-  return listFiles(SOURCE_DIRECTORY, [".swift"]).flatMap((path) => {
+  return listFiles(SOURCE_DIRECTORY, ".swift").flatMap((path) => {
     const root = parse("swift", readFileSync(path, "utf8")).root();
     return findSyntaxErrors(root).map(
       (node) => `${path}:${node.range().start.line + 1}: Swift syntax error`,
