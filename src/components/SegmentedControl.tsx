@@ -7,7 +7,7 @@ import type { Option } from "./RadioRow";
 import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value> {
-  options: Option<Value>[];
+  options: Option<NoInfer<Value>>[];
   value: Value;
   onChange: (value: Value) => void;
   direction?: "row" | "column";

@@ -5,7 +5,7 @@ import { type Option, RadioRow } from "./RadioRow";
 import { Sheet } from "./Sheet";
 
 export interface SelectRowProps<Value> extends Pick<ListRowProps, "title" | "icon" | "disabled"> {
-  options: Option<Value>[];
+  options: Option<NoInfer<Value>>[];
   value: Value;
   onChange: (value: Value) => void;
 }

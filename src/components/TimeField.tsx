@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
@@ -36,6 +37,12 @@ const DigitInput = styled.TextInput<{ $isInvalid: boolean }>`
   font-size: ${typography.displayLarge.fontSize}px;
   text-align: center;
 `;
+
+export function describeTimeError(t: TFunction, draft: TimeDraft): string | undefined {
+  const { violatedRange } = parseTimeDraft(draft);
+  if (violatedRange === null) return undefined;
+  return t("time.outOfRange", { ...violatedRange, field: t(`time.${violatedRange.field}`) });
+}
 
 /** Edits a time by typing or stepping, and says why an invalid one is invalid. */
 export function TimeField({ value, onChange }: TimeFieldProps): ReactNode {
@@ -101,14 +108,7 @@ export function TimeField({ value, onChange }: TimeFieldProps): ReactNode {
           )}
         </Row>
       </LeftToRight>
-      {violatedRange && (
-        <FieldError
-          message={t("time.outOfRange", {
-            ...violatedRange,
-            field: t(`time.${violatedRange.field}`),
-          })}
-        />
-      )}
+      <FieldError message={describeTimeError(t, value)} />
     </CenteredColumn>
   );
 }
