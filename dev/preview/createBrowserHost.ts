@@ -1,6 +1,7 @@
 import { startOfWeek, today } from "@internationalized/date";
 
 import type { Clock } from "../../src/core/platform/Clock";
+import { PERMISSION_NAMES } from "../../src/core/platform/Permissions";
 import type {
   AppLifecycle,
   DeviceLocale,
@@ -25,7 +26,6 @@ const CLOCK_STEPS_MS = {
   "+1 h": HOUR_MS,
   "+1 day": DAY_MS,
 };
-const PERMISSION_NAMES = ["notifications", "exactAlarms", "fullScreen", "microphone"] as const;
 
 function getClockOffsetMs(): number {
   return readHostState<number>("clockOffsetMs") ?? 0;

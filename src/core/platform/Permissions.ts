@@ -1,5 +1,12 @@
 /** On iOS, `exactAlarms` is AlarmKit's authorization, and `microphone` includes recognition. */
-export type PermissionName = "notifications" | "exactAlarms" | "fullScreen" | "microphone";
+export const PERMISSION_NAMES = [
+  "notifications",
+  "exactAlarms",
+  "fullScreen",
+  "microphone",
+] as const;
+
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 export type PermissionStatus = "granted" | "denied" | "undetermined" | "notApplicable";
 

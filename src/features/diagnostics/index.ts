@@ -1,3 +1,12 @@
+import { testAlarmDueAtAtom } from "../../atoms/testAlarm";
 import type { Feature } from "../Feature";
+import { AlarmDiagnosticsScreen } from "./screens/AlarmDiagnosticsScreen";
+import { testAlarmSource } from "./services/testAlarm";
 
-export const diagnosticsFeature: Feature = {};
+export { ReadinessNotice } from "./components/ReadinessNotice";
+
+export const diagnosticsFeature: Feature = {
+  stackScreens: { AlarmDiagnostics: AlarmDiagnosticsScreen },
+  storedAtoms: [testAlarmDueAtAtom],
+  scheduleSources: [testAlarmSource],
+};

@@ -1,0 +1,46 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "../../../components/ListRow";
+import { Section } from "../../../components/Section";
+import { useRunAction } from "../../../hooks/useRunAction";
+
+const MAKER_PATTERNS = [
+  { maker: "samsung", pattern: /samsung/i },
+  { maker: "xiaomi", pattern: /xiaomi|redmi|poco/i },
+  { maker: "huawei", pattern: /huawei|honor/i },
+] as const;
+
+/** The maker's own battery limits are invisible to apps, so the steps show whatever the check says. */
+export function MakerSteps(): ReactNode {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const [manufacturer, setManufacturer] = useState<string | null>(null);
+
+  useEffect(() => {
+    void runAction(
+      async ({ permissions }) =>
+        setManufacturer((await permissions.getRestrictions()).manufacturer),
+      t("common.actionFailed"),
+    );
+  }, [runAction, t]);
+
+  if (manufacturer === null) return null;
+  const maker = MAKER_PATTERNS.find(({ pattern }) => pattern.test(manufacturer))?.maker ?? "other";
+
+  return (
+    <Section>
+      <ListRow
+        icon="battery-alert-variant-outline"
+        title={manufacturer}
+        description={t(`diagnostics.makerSteps.${maker}`)}
+        onPress={() =>
+          runAction(
+            ({ permissions }) => permissions.openSettings("battery"),
+            t("common.actionFailed"),
+          )
+        }
+      />
+    </Section>
+  );
+}
