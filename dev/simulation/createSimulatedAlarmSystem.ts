@@ -12,9 +12,9 @@ import {
   type Ringer,
 } from "../../src/core/platform/Ringer";
 import type { AppLifecycle } from "../../src/core/platform/system";
+import { getOccurrenceEpochMs } from "../../src/core/scheduling/alarmOccurrences";
 import { getCurrentStage, getStageVolume } from "../../src/core/scheduling/soundStages";
 import { HOUR_MS } from "../../src/core/time/units";
-import { toEpochMs } from "../../src/core/time/zonedTime";
 import { createEmitter } from "./createEmitter";
 
 const LOUDNESS_ORDER: SoundStage["loudness"][] = ["quiet", "loud", "maximum"];
@@ -55,13 +55,10 @@ export interface SimulatedAlarmSystem {
 }
 
 export function getDueMs(occurrence: Occurrence, clock: Clock): number {
-  if ("localDateTime" in occurrence) {
-    const { localDateTime } = occurrence;
-    return toEpochMs(localDateTime.slice(0, 10), localDateTime.slice(11), clock.getTimeZone());
-  }
-  const { epochMs, monotonicDeadline } = occurrence;
-  if (monotonicDeadline?.bootId !== clock.getBootId()) return epochMs;
-  return clock.getNowMs() + monotonicDeadline.monotonicMs - clock.getMonotonicMs();
+  const deadline = "epochMs" in occurrence ? occurrence.monotonicDeadline : undefined;
+  if (deadline?.bootId !== clock.getBootId())
+    return getOccurrenceEpochMs(occurrence, clock.getTimeZone());
+  return clock.getNowMs() + deadline.monotonicMs - clock.getMonotonicMs();
 }
 
 function getRingPriority({ kind, stages, ringingMs }: Ring): number {

@@ -13,7 +13,7 @@ const quietToneSchema = z.object({
   volume: z.number().min(0).max(1),
 });
 
-/** How an alarm wakes the sleeper. A profile stores the same fields as defaults. */
+/** How an alarm wakes the sleeper. */
 export const wakeOptionsSchema = z.object({
   callerId: z.enum([...CALLER_IDS, "random"]),
   testType: z.enum([...TEST_TYPES, "callerChoice"]),
@@ -27,27 +27,32 @@ export const wakeOptionsSchema = z.object({
   backgroundId: z.enum(SCENE_IDS),
 });
 
-export const alarmSchema = wakeOptionsSchema.extend({
-  id: z.string().min(1),
+/** The fields that a profile supplies to a new alarm. */
+export const alarmTemplateSchema = wakeOptionsSchema.extend({
   /** Unused while `isFajr` is true. */
   time: timeOfDaySchema,
   /** Empty for a one-time alarm. */
   days: weekdaysSchema,
+  isFajr: z.boolean(),
+  appliesSuhoorOffset: z.boolean(),
+});
+
+export const alarmSchema = alarmTemplateSchema.extend({
+  id: z.string().min(1),
+  label: labelSchema,
+  profileId: z.string().nullable(),
+  /** A one-time alarm also counts as off once its date has passed. */
+  enabled: z.boolean(),
   /** The date of a one-time alarm, stored when it is switched on. Null for a repeating alarm. */
   date: localDateSchema.nullable(),
   skippedDate: localDateSchema.nullable(),
   /** An occurrence rings once, even if travel or a new Fajr time moves it into the future again. */
   lastFiredOccurrenceId: z.string().nullable(),
-  label: labelSchema,
-  profileId: z.string().nullable(),
-  /** A one-time alarm also counts as off once its date has passed. */
-  enabled: z.boolean(),
-  isFajr: z.boolean(),
-  appliesSuhoorOffset: z.boolean(),
 });
 
 export type QuietTone = z.infer<typeof quietToneSchema>;
 export type WakeOptions = z.infer<typeof wakeOptionsSchema>;
+export type AlarmTemplate = z.infer<typeof alarmTemplateSchema>;
 export type Alarm = z.infer<typeof alarmSchema>;
 
 export const DEFAULT_WAKE_OPTIONS: WakeOptions = {
@@ -66,19 +71,29 @@ export const DEFAULT_WAKE_OPTIONS: WakeOptions = {
   backgroundId: "mountainLake",
 };
 
+export const FAJR_WAKE_OPTIONS: WakeOptions = {
+  ...DEFAULT_WAKE_OPTIONS,
+  callerId: "fajrGentle",
+  backgroundId: "dawnMosque",
+};
+
+export const DEFAULT_ALARM_TEMPLATE: AlarmTemplate = {
+  ...DEFAULT_WAKE_OPTIONS,
+  time: "07:00",
+  days: [],
+  isFajr: false,
+  appliesSuhoorOffset: true,
+};
+
 export function createDefaultAlarm(id: string): Alarm {
   return {
-    ...DEFAULT_WAKE_OPTIONS,
+    ...DEFAULT_ALARM_TEMPLATE,
     id,
-    time: "07:00",
-    days: [],
-    date: null,
-    skippedDate: null,
-    lastFiredOccurrenceId: null,
     label: "",
     profileId: null,
     enabled: true,
-    isFajr: false,
-    appliesSuhoorOffset: true,
+    date: null,
+    skippedDate: null,
+    lastFiredOccurrenceId: null,
   };
 }

@@ -48,11 +48,14 @@ export function createPlanningWindow(
   };
 }
 
-export function listUpcomingDates({ time, days }: WeeklyRule, window: PlanningWindow): string[] {
+export function listMatchingDates(days: WeeklyRule["days"], window: PlanningWindow): string[] {
   return window.calendarDays
-    .filter(
-      ({ date, weekday }) =>
-        (days.length === 0 || days.includes(weekday)) && window.isUpcoming(date, time),
-    )
+    .filter(({ weekday }) => days.length === 0 || days.includes(weekday))
     .map(({ date }) => date);
+}
+
+export function listUpcomingDates({ time, days }: WeeklyRule, window: PlanningWindow): string[] {
+  const dates = listMatchingDates(days, window);
+  const firstIndex = dates.findIndex((date) => window.isUpcoming(date, time));
+  return firstIndex < 0 ? [] : dates.slice(firstIndex);
 }

@@ -1,3 +1,29 @@
+import { alarmListAtom } from "../../atoms/alarms";
+import { prayerConfigAtom } from "../../atoms/prayer";
+import { planAlarms } from "../../core/scheduling/planAlarms";
 import type { Feature } from "../Feature";
+import { AlarmEditorScreen } from "./screens/AlarmEditorScreen";
+import { HomeScreen } from "./screens/HomeScreen";
+import { watchFiredOccurrences } from "./services/watchFiredOccurrences";
 
-export const alarmsFeature: Feature = {};
+export { ProofFields } from "./components/ProofFields";
+export { ScheduleFields } from "./components/ScheduleFields";
+export { WakeFields } from "./components/WakeFields";
+export { type TemplateForm, useTemplateForm } from "./hooks/useTemplateForm";
+export { switchAlarms } from "./services/alarmActions";
+export { describeWakeOptions, getProfileName } from "./services/alarmTexts";
+export { dismissMissedOccurrences } from "./services/dismissFailures";
+
+export const alarmsFeature: Feature = {
+  tabScreens: { Alarms: HomeScreen },
+  stackScreens: { AlarmEditor: AlarmEditorScreen },
+  storedAtoms: [alarmListAtom],
+  scheduleSources: [
+    {
+      name: "alarm",
+      inputs: [alarmListAtom, prayerConfigAtom],
+      plan: (get, context) => planAlarms(get(alarmListAtom), get(prayerConfigAtom), context),
+    },
+  ],
+  start: watchFiredOccurrences,
+};

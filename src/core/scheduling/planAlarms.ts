@@ -1,0 +1,39 @@
+import type { Alarm } from "../../models/Alarm";
+import type { PrayerConfig } from "../../models/PrayerConfig";
+import type { ScheduledAlarm } from "../platform/Notifier";
+import { splitTime } from "../time/timeDraft";
+import { isRingingOnDate, listCandidateOccurrences } from "./alarmOccurrences";
+import type { PlanContext } from "./planContext";
+import { createScheduledAlarmId } from "./scheduleIds";
+import { createWakeStages } from "./soundStages";
+
+export function planAlarms(
+  alarms: Alarm[],
+  prayerConfig: PrayerConfig | null,
+  context: PlanContext,
+): ScheduledAlarm[] {
+  const { createTexts, settings, t, window } = context;
+  const defaultTitle = t("alarms.defaultLabel");
+  const fajrTitle = t("alarms.fajrLabel");
+  const body = t("alarms.notificationBody");
+
+  return alarms
+    .filter(({ enabled }) => enabled)
+    .flatMap((alarm) => {
+      const candidates = listCandidateOccurrences(alarm, { window, prayerConfig });
+      const occurrences = candidates
+        .filter(({ date }) => isRingingOnDate(alarm, date))
+        .map(({ occurrence }) => occurrence);
+      if (occurrences.length === 0) return [];
+
+      const isPlainWeekly = !alarm.isFajr && occurrences.length === candidates.length;
+      return {
+        id: createScheduledAlarmId("alarm", alarm.id),
+        kind: "alarm",
+        texts: createTexts(alarm.label || (alarm.isFajr ? fajrTitle : defaultTitle), body),
+        stages: createWakeStages(alarm, settings),
+        occurrences,
+        weekly: isPlainWeekly ? { ...splitTime(alarm.time), days: alarm.days } : undefined,
+      };
+    });
+}

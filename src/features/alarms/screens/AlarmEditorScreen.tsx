@@ -1,0 +1,69 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { profileListAtom } from "../../../atoms/profiles";
+import { AppButton } from "../../../components/AppButton";
+import { EditorScreen } from "../../../components/EditorScreen";
+import { Section } from "../../../components/Section";
+import { SelectRow } from "../../../components/SelectRow";
+import { TextField } from "../../../components/TextField";
+import { MAX_LABEL_LENGTH } from "../../../models/primitives";
+import type { StackRoute } from "../../../navigation/types";
+import { ProofFields } from "../components/ProofFields";
+import { ScheduleFields } from "../components/ScheduleFields";
+import { WakeFields } from "../components/WakeFields";
+import { useAlarmEditor } from "../hooks/useAlarmEditor";
+import { getProfileName } from "../services/alarmTexts";
+
+export function AlarmEditorScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profiles = useAtomValue(profileListAtom);
+  const { form, submitForm, deleteAlarm } = useAlarmEditor(
+    useRoute<StackRoute<"AlarmEditor">>().params,
+  );
+  const { values, changeValues } = form;
+
+  return (
+    <EditorScreen
+      title={deleteAlarm ? t("alarms.edit") : t("alarms.add")}
+      hasUnsavedChanges={form.hasChanges}
+      onSave={submitForm}
+      onDelete={deleteAlarm}
+    >
+      <ScheduleFields form={form} showsCountdown />
+      <TextField
+        label={t("common.label")}
+        value={values.label}
+        lengthLimit={MAX_LABEL_LENGTH}
+        onChangeText={(label) => changeValues({ label })}
+      />
+      <WakeFields form={form} />
+      {!values.quiet && (
+        <AppButton
+          variant="tonal"
+          icon="phone-in-talk-outline"
+          label={t("alarmForm.practice")}
+          onPress={() =>
+            navigation.navigate("PracticeCall", { options: values, isFajr: values.isFajr })
+          }
+        />
+      )}
+      <ProofFields form={form} />
+      <Section>
+        <SelectRow
+          icon="tune-variant"
+          title={t("profiles.profile")}
+          options={profiles.map((profile) => ({
+            value: profile.id,
+            label: getProfileName(t, profile),
+          }))}
+          value={values.profileId}
+          onChange={(profileId) => changeValues({ profileId })}
+        />
+      </Section>
+    </EditorScreen>
+  );
+}
