@@ -50,7 +50,8 @@ export function createRuntime(services: Services, features: Feature[]): Runtime 
 
   async function startFeature({ start }: Feature): Promise<void> {
     try {
-      if (start) subscriptions.push(await start(services));
+      const unsubscribe = await start?.(services);
+      if (unsubscribe) subscriptions.push(unsubscribe);
     } catch (error) {
       logError("Starting a feature failed", error);
     }

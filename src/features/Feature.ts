@@ -31,5 +31,5 @@ export interface Feature {
   storedAtoms?: AnyStoredAtom[];
   scheduleSources?: ScheduleSource[];
   /** Runs once, when the interface first opens. The first render waits for it. */
-  start?: (services: Services) => Unsubscribe | Promise<Unsubscribe>;
+  start?: (services: Services) => Unsubscribe | Promise<Unsubscribe | undefined>;
 }

@@ -1,3 +1,15 @@
 import type { Feature } from "../Feature";
+import { AppearanceScreen } from "./screens/AppearanceScreen";
+import { CreditsScreen } from "./screens/CreditsScreen";
+import { PrivacyScreen } from "./screens/PrivacyScreen";
+import { SettingsOverviewScreen } from "./screens/SettingsOverviewScreen";
 
-export const settingsFeature: Feature = {};
+export { InterfaceLanguageRow } from "./components/LanguageRows";
+export { NameField } from "./components/NameField";
+export { PrivacySummary } from "./components/PrivacySummary";
+export { ThemePicker } from "./components/ThemePicker";
+
+export const settingsFeature: Feature = {
+  tabScreens: { Settings: SettingsOverviewScreen },
+  stackScreens: { Appearance: AppearanceScreen, Privacy: PrivacyScreen, Credits: CreditsScreen },
+};

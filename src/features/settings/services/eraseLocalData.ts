@@ -1,0 +1,29 @@
+import { applyLayoutDirection } from "../../../atoms/localization";
+import { refreshApp } from "../../../atoms/refreshApp";
+import type { Services } from "../../../atoms/Services";
+import { installationAtom, userSettingsAtom } from "../../../atoms/settings";
+import { quarantinedKeysAtom } from "../../../atoms/storageStatus";
+import { dismissMissedOccurrences } from "../../alarms";
+
+/** Erasing these would restart the trial or the daily call limit. */
+const RETAINED_KEYS = [installationAtom.key, "liveQuota"];
+
+export async function eraseLocalData(services: Services): Promise<void> {
+  const { documents, store, storedAtoms } = services;
+  // The settings go last: erasing them opens onboarding, where a failure could not be retried.
+  const deferredKeys = [...RETAINED_KEYS, userSettingsAtom.key];
+  const keys = (await documents.listKeys()).filter((key) => !deferredKeys.includes(key));
+
+  await Promise.all(
+    keys.map(
+      (key) =>
+        storedAtoms.find((storedAtom) => storedAtom.key === key)?.erase(services) ??
+        documents.remove(key),
+    ),
+  );
+  store.set(quarantinedKeysAtom, []);
+  await dismissMissedOccurrences(services);
+  await userSettingsAtom.erase(services);
+  await refreshApp(services);
+  applyLayoutDirection(services);
+}
