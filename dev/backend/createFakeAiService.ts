@@ -1,5 +1,4 @@
 import { buffer } from "node:stream/consumers";
-import { setTimeout as sleep } from "node:timers/promises";
 
 import express, { type Request, type Response as ExpressResponse } from "express";
 
@@ -7,6 +6,7 @@ import type { ChatMessage } from "../../server/src/ai/AiService";
 import { encodeWav, WAV_HEADER_BYTES } from "../../server/src/audio/encodeWav";
 import type { Service } from "../../server/src/http/startHttpServer";
 import { getScriptedReply, SCRIPTED_SAMPLE_RATE_HZ, SCRIPTED_TRANSCRIPT } from "./scriptedLines";
+import { sleepUntil } from "./sleepUntil";
 import { synthesizeHum } from "./synthesizeHum";
 
 export const AI_FAULTS = ["overload", "stall", "truncate"] as const;
@@ -44,11 +44,6 @@ export const DEFAULT_AI_BEHAVIOR: FakeAiBehavior = {
 
 /** A token is a word or a punctuation mark, with the space before it. */
 const TOKEN_PATTERN = /\s*(?:[\p{L}\p{N}]+|\S)/gu;
-
-async function sleepUntil(timeMs: number): Promise<void> {
-  const delayMs = Math.ceil(timeMs - performance.now());
-  if (delayMs > 0) await sleep(delayMs);
-}
 
 async function readForm(request: Request): Promise<Record<string, unknown>> {
   const headers = { "Content-Type": request.get("Content-Type") ?? "" };
