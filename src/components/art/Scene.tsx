@@ -48,7 +48,7 @@ const SCENES: Record<SceneId, { Drawing: ComponentType; skyColors: string[] }> =
   },
 };
 
-const STAR_BOUNDS: Bounds = { x: 0, y: 0, width: SCENE_WIDTH, height: 170 };
+const STAR_BOUNDS: Bounds = { x: 0, y: 0, width: SCENE_WIDTH, height: 140 };
 
 interface SceneProps {
   sceneId: SceneId;
