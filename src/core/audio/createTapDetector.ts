@@ -1,7 +1,7 @@
-import type { Frame, SoundDetector } from "./frames";
 import { createFrameAnalyzer } from "./createFrameAnalyzer";
 import { createKnockDetector } from "./createKnockDetector";
 import { createWaterDetector } from "./createWaterDetector";
+import type { Frame, SoundDetector } from "./frames";
 import { convertPowerToDb } from "./levels";
 
 /** A detector treats what it hears during this time as background. */

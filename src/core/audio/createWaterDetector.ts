@@ -5,21 +5,17 @@ import { getMeanDb, getMedianDb, getQuantileDb } from "./levels";
 const BLOCK_DURATION_MS = 100;
 const BLOCK_FRAME_COUNT = BLOCK_DURATION_MS / FRAME_DURATION_MS;
 
-/** A fan or rain that was present during calibration drifts by less than this. */
-const MIN_RISE_OVER_FLOOR_DB = 8;
-
 /** Water flows evenly, whereas breathing swells and fades by 20 dB or more. */
 const MAX_LEVEL_SPREAD_DB = 14;
 
-/** Snoring, wind and traffic have less than 1% of their energy in the high band. */
-const MIN_HIGH_BAND_SHARE_DB = -20;
-
 /** Drops and bubbles change the level from frame to frame. Plain hiss changes by under 1 dB. */
 const MIN_SPLASH_ROUGHNESS_DB = 2;
-const MIN_SPLASH_DURATION_MS = 2_000;
 
-/** An aerated tap hisses like an exhalation, so it has to outlast one. */
-const MIN_HISS_DURATION_MS = 3_000;
+/** Roughness sets splashing apart, so it only has to be audible and brighter than a snore. */
+const SPLASH_CRITERIA = { durationMs: 2_000, minRiseDb: 6, minHighBandShareDb: -20 };
+
+/** An aerated tap only hisses, so it has to outlast an exhalation and exceed any drift of a fan. */
+const HISS_CRITERIA = { durationMs: 3_000, minRiseDb: 15, minHighBandShareDb: -10 };
 
 interface Block {
   highBandDb: number;
@@ -40,22 +36,29 @@ function summarizeFrames(frames: Frame[]): Block {
   };
 }
 
-function isSteadyFlow(blocks: Block[], noiseFloorDb: number): boolean {
+function getLatestBlocks(blocks: Block[], durationMs: number): Block[] {
+  return blocks.slice(-durationMs / BLOCK_DURATION_MS);
+}
+
+function isSplashing(recentBlocks: Block[]): boolean {
+  const blocks = getLatestBlocks(recentBlocks, SPLASH_CRITERIA.durationMs);
+  return getMedianDb(blocks.map((block) => block.roughnessDb)) >= MIN_SPLASH_ROUGHNESS_DB;
+}
+
+function isRunningWater(recentBlocks: Block[], noiseFloorDb: number): boolean {
+  const criteria = isSplashing(recentBlocks) ? SPLASH_CRITERIA : HISS_CRITERIA;
+  const blocks = getLatestBlocks(recentBlocks, criteria.durationMs);
+  if (blocks.length * BLOCK_DURATION_MS < criteria.durationMs) return false;
+
   // Deciles, unlike the extremes, tolerate a sputter or a clink.
   const levelsDb = blocks.map((block) => block.highBandDb);
   const lowerDecileDb = getQuantileDb(levelsDb, 0.1);
   const upperDecileDb = getQuantileDb(levelsDb, 0.9);
   return (
-    lowerDecileDb - noiseFloorDb >= MIN_RISE_OVER_FLOOR_DB &&
+    lowerDecileDb - noiseFloorDb >= criteria.minRiseDb &&
     upperDecileDb - lowerDecileDb <= MAX_LEVEL_SPREAD_DB &&
-    getMedianDb(blocks.map((block) => block.highBandShareDb)) >= MIN_HIGH_BAND_SHARE_DB
+    getMedianDb(blocks.map((block) => block.highBandShareDb)) >= criteria.minHighBandShareDb
   );
-}
-
-function getRequiredDurationMs(blocks: Block[]): number {
-  const latestBlocks = blocks.slice(-MIN_SPLASH_DURATION_MS / BLOCK_DURATION_MS);
-  const roughnessDb = getMedianDb(latestBlocks.map((block) => block.roughnessDb));
-  return roughnessDb >= MIN_SPLASH_ROUGHNESS_DB ? MIN_SPLASH_DURATION_MS : MIN_HISS_DURATION_MS;
 }
 
 /** The median block ignores a single cough or click during calibration. */
@@ -76,13 +79,10 @@ export function createWaterDetector(backgroundFrames: Frame[]): SoundDetector {
     pendingFrames.push(frame);
     if (pendingFrames.length < BLOCK_FRAME_COUNT) return false;
 
-    recentBlocks.push(summarizeFrames(pendingFrames));
+    const block = summarizeFrames(pendingFrames);
     pendingFrames = [];
-    if (recentBlocks.length > MIN_HISS_DURATION_MS / BLOCK_DURATION_MS) recentBlocks.shift();
-
-    const requiredBlockCount = getRequiredDurationMs(recentBlocks) / BLOCK_DURATION_MS;
-    if (recentBlocks.length < requiredBlockCount) return false;
-    if (!isSteadyFlow(recentBlocks.slice(-requiredBlockCount), noiseFloorDb)) return false;
+    recentBlocks = getLatestBlocks([...recentBlocks, block], HISS_CRITERIA.durationMs);
+    if (!isRunningWater(recentBlocks, noiseFloorDb)) return false;
 
     recentBlocks = [];
     return true;
