@@ -1,0 +1,14 @@
+import { listCountries } from "../../../../src/core/cities/listCountries";
+
+describe("listCountries", () => {
+  it("names and sorts the countries for the locale", async () => {
+    expect((await listCountries("de")).slice(0, 2)).toEqual([
+      { code: "AF", name: "Afghanistan" },
+      { code: "EG", name: "Ägypten" },
+    ]);
+  });
+
+  it.each(["agyp", "Egypt", "مصر"])("filters by %j", async (query) => {
+    expect(await listCountries("de", query)).toEqual([{ code: "EG", name: "Ägypten" }]);
+  });
+});

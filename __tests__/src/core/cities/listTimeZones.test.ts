@@ -1,0 +1,19 @@
+import { listTimeZones } from "../../../../src/core/cities/listTimeZones";
+
+describe("listTimeZones", () => {
+  it("lists the country's own zones first", async () => {
+    const timeZones = await listTimeZones("MY");
+
+    expect(timeZones.slice(0, 3).map(({ id }) => id)).toEqual([
+      "Asia/Kuala_Lumpur",
+      "Asia/Kuching",
+      "Africa/Abidjan",
+    ]);
+  });
+
+  it("filters by a part of the id", async () => {
+    expect(await listTimeZones("MY", "new york")).toEqual([
+      { id: "America/New_York", countryCodes: ["US"] },
+    ]);
+  });
+});
