@@ -2,7 +2,7 @@ import type { HighLatitudeRuleId, PrayerMethodId, PrayerTimeName } from "../../m
 
 /** Angles are degrees of the sun below the horizon. */
 export interface PrayerMethod {
-  /** The publisher's proper name, which is not translated. */
+  /** The publisher or its country, in English. */
   name: string;
   fajrAngle: number;
   /** An angle, or a delay after sunset. A delay needs the same offset for Isha as for Maghrib. */
