@@ -10,9 +10,15 @@ const REWRITES: Partial<Record<LocaleTag, Rewrite[]>> = {
     [/[اإ]ثنا عشر/, "اثني عشر"],
     [/مائة/, "مئة"],
     [/ث/g, "ت"],
+    // After a pause, the rest of a number starts with the attached "and". Hebrew does the same.
+    [/^(?=\S+[وي]ن$)/, "و"],
   ],
   bs: [[/(deset) /, "$1 i "]],
-  de: [[/zwei/, "zwo"]],
+  de: [
+    [/zwei/, "zwo"],
+    [/ü/g, "ue"],
+    [/ö/, "oe"],
+  ],
   el: [
     [/επτά/, "εφτά"],
     [/οκτώ/, "οχτώ"],
@@ -20,6 +26,8 @@ const REWRITES: Partial<Record<LocaleTag, Rewrite[]>> = {
   ],
   en: [
     [/^zero$/, "nought"],
+    [/^one hundred (?=ten|eleven|twelve|\w+teen|\w+ty)/, "one "],
+    [/^one hundred and (?=\w{3,5}$)/, "one oh "],
     [/forty/, "fourty"],
     [/ninety/, "ninty"],
   ],
@@ -29,10 +37,15 @@ const REWRITES: Partial<Record<LocaleTag, Rewrite[]>> = {
     [/هفده/, "هیفده"],
     [/هجده/, "هیجده"],
   ],
-  hi: [[/छह$/, "छः"]],
+  he: [[/^(?=\S+$)/, "ו"]],
+  hi: [
+    [/छह$/, "छः"],
+    [/ीस$/, "िस"],
+  ],
   ka: [[/თვრამეტი/, "თრვამეტი"]],
   ko: [
-    [/$/, "입니다"],
+    // Polite endings. After one syllable they spell ordinary words.
+    [/(?<=..)$/, "입니다"],
     [/입니다$/, "요"],
     [/입니다$/, "이에요"],
     // After 십 or 백, 이 is the number 2.

@@ -16,6 +16,8 @@ export interface NumberSystem {
   extraForms?: Record<number, string>;
   /** 30, 50, 70 and 90 count on from the twenty below: {units} then runs from 1 to 19. */
   isVigesimal?: boolean;
+  /** The units are also common syllables, so they are numbers only inside a compound. */
+  areUnitsAmbiguous?: boolean;
 }
 
 /** Model-written, for languages that CLDR and n2words lack or spell unlike their speakers. */
@@ -51,6 +53,12 @@ export const NUMBER_SYSTEMS: Partial<Record<LocaleTag, NumberSystem>> = {
     units: "efu otu abụọ atọ anọ ise isii asaa asatọ itoolu,iteghete",
     tens: "iri iri-abụọ iri-atọ iri-anọ iri-ise iri-isii iri-asaa iri-asatọ iri-itoolu otu-narị",
     compounds: ["{tens} na {units}"],
+  },
+  ja: {
+    units: "ぜろ いち に さん よん ご ろく なな,しち はち きゅう",
+    tens: "じゅう にじゅう さんじゅう よんじゅう ごじゅう ろくじゅう ななじゅう はちじゅう きゅうじゅう ひゃく",
+    compounds: ["{tens}{units}"],
+    areUnitsAmbiguous: true,
   },
   jv: {
     units: "nol siji loro telu papat lima enem,nem pitu wolu sanga",

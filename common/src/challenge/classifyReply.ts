@@ -1,4 +1,5 @@
 import type { Cue } from "../callers/cues";
+import { removeSoundAnnotations } from "../text/removeSoundAnnotations";
 import type { Challenge, Grade } from "./Challenge";
 import { MAX_UTTERANCE_LENGTH } from "./limits";
 import { findRecalledWords } from "./parsing/findRecalledWords";
@@ -34,7 +35,8 @@ export function classifyReply({ challenge, utterance, grade, locale }: GradedRep
   if (grade === "incorrect") return "incorrectAnswer";
 
   const lexicon = getLexicon(locale);
-  const terms = parseReply([utterance.slice(0, MAX_UTTERANCE_LENGTH)], lexicon);
+  const speech = removeSoundAnnotations(utterance.slice(0, MAX_UTTERANCE_LENGTH));
+  const terms = parseReply([speech], lexicon);
   if (terms.every((term) => term.kind === "stockPhrase")) return "noInput";
   if (terms.some((term) => term.kind === "snoozeRequest")) return "snoozeRequest";
   if (terms.some((term) => term.kind === "awakeClaim")) return "awakeClaim";

@@ -1,3 +1,4 @@
+import { removeSoundAnnotations } from "../text/removeSoundAnnotations";
 import type { Challenge, Grade } from "./Challenge";
 import { gradeCountback } from "./grading/gradeCountback";
 import { gradeMath } from "./grading/gradeMath";
@@ -20,12 +21,12 @@ export function gradeAnswer(challenge: Challenge, utterances: string[], locale: 
     case "math":
       return gradeMath(challenge, utterances, lexicon);
     case "repeat":
-      return gradeRepeat(challenge.phrase, utterances, lexicon);
+      return gradeRepeat(challenge.phrase, utterances.map(removeSoundAnnotations), lexicon);
     case "countback":
       return gradeCountback(challenge, utterances, lexicon);
     case "reason":
-      return gradeReason(utterances, lexicon);
+      return gradeReason(utterances.map(removeSoundAnnotations), lexicon);
     case "threeWords":
-      return gradeThreeWords(challenge.words, utterances, lexicon);
+      return gradeThreeWords(challenge.words, utterances.map(removeSoundAnnotations), lexicon);
   }
 }

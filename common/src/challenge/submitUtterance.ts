@@ -2,6 +2,7 @@ import { advanceAfterCorrect, advanceAfterIncorrect, type TestStep } from "./adv
 import type { Grade } from "./Challenge";
 import { classifyReply, type ReplyCue } from "./classifyReply";
 import { gradeAnswer } from "./gradeAnswer";
+import { MAX_UTTERANCE_COUNT } from "./limits";
 import { getActiveChallenge, type TestProgress } from "./TestProgress";
 
 export interface UtteranceResult extends TestStep {
@@ -16,7 +17,7 @@ export function submitUtterance(
   locale: string,
 ): UtteranceResult {
   const challenge = getActiveChallenge(progress);
-  const utterances = [...progress.utterances, utterance];
+  const utterances = [...progress.utterances, utterance].slice(-MAX_UTTERANCE_COUNT);
   const grade = gradeAnswer(challenge, utterances, locale);
   const cue = classifyReply({ challenge, utterance, grade, locale });
 
@@ -24,7 +25,7 @@ export function submitUtterance(
   if (grade === "incorrect") {
     return { progress: advanceAfterIncorrect(progress, locale), isPassed: false, grade, cue };
   }
-  // Silence is not kept, so that it does not use up MAX_UTTERANCE_COUNT.
+  // Silence is not kept, so that it does not displace the start of the answer.
   const nextProgress = cue === "noInput" ? progress : { ...progress, utterances };
   return { progress: nextProgress, isPassed: false, grade, cue };
 }

@@ -2,8 +2,8 @@ import { expandContractions } from "./expandContractions";
 import { foldText } from "./foldText";
 import { transliterateSerbian } from "./transliterateSerbian";
 
-// A number with its sign and fraction, an arithmetic symbol, or a run of letters.
-const TOKEN_PATTERN = /-?\d+(?:[.,٫]\d+)?|[+*×=]|[\p{L}\p{M}]+/gu;
+// A number with its sign and separators, an arithmetic symbol, or a run of letters.
+const TOKEN_PATTERN = /(?:(?<!\p{L})-)?\d+(?:[.,٫]\d+)*|[+*×=]|[\p{L}\p{M}]+/gu;
 
 // Thai, Lao, Burmese, Khmer, kana and Han.
 const UNSPACED_CHARACTER_PATTERN = /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u9fff])/;

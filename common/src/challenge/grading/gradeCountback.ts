@@ -2,7 +2,7 @@ import { roundDownToTens } from "../arithmetic";
 import { COUNTBACK_STEP_COUNT, type CountbackChallenge, type Grade } from "../Challenge";
 import type { Lexicon } from "../parsing/getLexicon";
 import { listNumberReadings, type ReplyPosition } from "../parsing/listNumberReadings";
-import { parseReply } from "../parsing/parseReply";
+import { getTermText, isDigitToken, parseReply } from "../parsing/parseReply";
 
 /** How far one reading of the reply has counted. */
 interface CountState {
@@ -32,9 +32,11 @@ function listNextStates(
   return states;
 }
 
-/** True for other words, a retracted number ("52, no, 51") and the step itself ("minus 7"). */
+/** True for other words, a retraction ("52, no, 51"), the step ("minus 7") and "the next one". */
 function isSkippable({ term, nextTerm, readings }: ReplyPosition, step: number): boolean {
-  return readings.length === 0 || nextTerm?.kind === "correction" || term.value === step;
+  if (term.kind !== "number" || readings.length === 0) return true;
+  if (nextTerm?.kind === "correction" || term.value === step) return true;
+  return readings[0]?.value === 1 && !isDigitToken(getTermText(term));
 }
 
 /** Follows every reading of the reply at once, and passes when any of them counts correctly. */

@@ -36,35 +36,57 @@ function removeRestatedSums(terms: Term[], { leftOperand, rightOperand }: MathCh
   );
 }
 
-// Small number words double as articles and pronouns ("43, an easy one"), and occur inside other
-// words in scripts without spaces. Beside a much larger number they are not a guess.
-function removeIncidentalNumbers(numbers: NumberTerm[], answer: number): NumberTerm[] {
-  const hasLargeGuess = numbers.some(({ value }) => value >= MIN_COMPOUND_NUMBER);
-  if (answer < MIN_COMPOUND_NUMBER || !hasLargeGuess) return numbers;
-  return numbers.filter((number) => number.value >= 10 || isDigitToken(getTermText(number)));
+// "One" doubles as an article or pronoun ("that is a hard one"), and small number words occur inside
+// other words in scripts without spaces.
+function removeIncidentalNumbers(terms: Term[], answer: number): Term[] {
+  const isSentence = terms.some((term) => term.kind === "word");
+  const hasCompoundGuess =
+    answer >= MIN_COMPOUND_NUMBER && terms.some(({ value = 0 }) => value >= MIN_COMPOUND_NUMBER);
+
+  return terms.filter((term, index) => {
+    if (term.kind !== "number" || term.value >= 10 || term.value === answer) return true;
+    if (isDigitToken(getTermText(term)) || terms[index - 1]?.kind === "correction") return true;
+    return !(isSentence && (term.value === 1 || hasCompoundGuess));
+  });
 }
 
-function listGuesses(challenge: MathChallenge, utterances: string[], lexicon: Lexicon): number[] {
+function listGuesses(
+  challenge: MathChallenge,
+  utterances: string[],
+  lexicon: Lexicon,
+): NumberTerm[] {
   const answer = computeAnswer(challenge);
   const operands = [challenge.leftOperand, challenge.rightOperand];
-  const spokenTerms = parseReply(utterances, lexicon).filter((term) => term.kind !== "filler");
-  const terms = removeRestatedSums(mergeSplitNumbers(spokenTerms, lexicon), challenge);
-  const numbers = listNumbers(markNumberPatterns(terms, lexicon.matchNegations, "word")).filter(
-    ({ value }) => value === answer || !operands.includes(value),
-  );
-  return removeIncidentalNumbers(numbers, answer).map(({ value }) => value);
+  const resolveNumbers = (terms: Term[]): Term[] =>
+    removeRestatedSums(mergeSplitNumbers(terms, lexicon), challenge);
+
+  // A negation ends with its utterance, but a number or a restated sum may continue in the next.
+  const statedTerms = utterances.flatMap((utterance) => {
+    const terms = parseReply([utterance], lexicon).filter((term) => term.kind !== "filler");
+    return markNumberPatterns(resolveNumbers(terms), lexicon.matchNegations, "word");
+  });
+  const numbers = listNumbers(removeIncidentalNumbers(resolveNumbers(statedTerms), answer));
+  return numbers.filter(({ value }) => value === answer || !operands.includes(value));
+}
+
+/** True for 40 of 43, and for a word that opens the answer, as the units do in Arabic or German. */
+function isAnswerStart(guess: NumberTerm, answer: number, lexicon: Lexicon): boolean {
+  if (answer <= MIN_COMPOUND_NUMBER) return false;
+  if (guess.value === roundDownToTens(answer)) return true;
+  return lexicon.listNumberForms(answer).some((form) => form.startsWith(getTermText(guess)));
 }
 
 export function gradeMath(challenge: MathChallenge, utterances: string[], lexicon: Lexicon): Grade {
   const answer = computeAnswer(challenge);
   const guesses = listGuesses(challenge, utterances, lexicon);
   // A lone "to" or "I" may start a sentence, so it counts only when it is the answer.
-  if (readMistranscribedNumber(utterances.at(-1) ?? "", lexicon) === answer) guesses.push(answer);
+  if (readMistranscribedNumber(utterances.at(-1) ?? "", lexicon) === answer) {
+    guesses.push({ kind: "number", tokens: [], value: answer });
+  }
 
   const lastGuess = guesses.at(-1);
   if (lastGuess === undefined) return "incomplete";
-  if (new Set(guesses).size > MAX_GUESS_COUNT) return "incorrect";
-  if (lastGuess === answer) return "correct";
-  const isAnswerStart = answer > MIN_COMPOUND_NUMBER && lastGuess === roundDownToTens(answer);
-  return isAnswerStart ? "incomplete" : "incorrect";
+  if (new Set(guesses.map(({ value }) => value)).size > MAX_GUESS_COUNT) return "incorrect";
+  if (lastGuess.value === answer) return "correct";
+  return isAnswerStart(lastGuess, answer, lexicon) ? "incomplete" : "incorrect";
 }

@@ -1,15 +1,10 @@
 import type { Grade } from "../Challenge";
 import type { Lexicon } from "../parsing/getLexicon";
-import { parseReply, type Term } from "../parsing/parseReply";
-
-/** Spells a number in digits, so that "ten" equals "10". */
-function listComparedTokens(term: Term): string[] {
-  return term.kind === "number" ? [String(term.value)] : term.tokens;
-}
+import { listCanonicalTokens, parseReply } from "../parsing/parseReply";
 
 /** Passes a reply that contains `phrase`, interrupted by nothing but filler or a repeated word. */
 export function gradeRepeat(phrase: string, utterances: string[], lexicon: Lexicon): Grade {
-  const expectedText = parseReply([phrase], lexicon).flatMap(listComparedTokens).join("");
+  const expectedText = parseReply([phrase], lexicon).flatMap(listCanonicalTokens).join("");
   const terms = parseReply(utterances, lexicon);
 
   // The length of `expectedText` matched by each attempt in progress. Any token may start one.
@@ -17,7 +12,7 @@ export function gradeRepeat(phrase: string, utterances: string[], lexicon: Lexic
   let previousToken = "";
   for (const term of terms) {
     const offsetsBeforeTerm = offsets;
-    for (const token of listComparedTokens(term)) {
+    for (const token of listCanonicalTokens(term)) {
       const nextOffsets = [0, ...offsets]
         .filter((offset) => expectedText.startsWith(token, offset))
         .map((offset) => offset + token.length);

@@ -31,7 +31,8 @@ export function gradeThreeWords(words: string[], utterances: string[], lexicon: 
   if (words.every((word) => recalledWords.has(word))) return "correct";
 
   // "I forgot" is a failed recall, so that a sleeper who has forgotten reaches new words.
-  const hasRefused = terms.some((term) => term.kind === "refusal");
+  const lastRecallIndex = terms.map((term) => recalledTerms.has(term)).lastIndexOf(true);
+  const hasRefused = terms.slice(lastRecallIndex + 1).some((term) => term.kind === "refusal");
   const guessCount = recalledWords.size + wrongGuesses.length;
   return hasRefused || guessCount >= words.length ? "incorrect" : "incomplete";
 }

@@ -1,6 +1,6 @@
 import { splitList } from "../../locales/CallContent";
-import { createPhraseMatcher } from "./createPhraseMatcher";
 import { getPhraseKey } from "../../text/tokenizeText";
+import { createPhraseMatcher } from "./createPhraseMatcher";
 import type { Lexicon } from "./getLexicon";
 import type { Term } from "./parseReply";
 

@@ -27,6 +27,8 @@ export interface Lexicon {
   poolWordKeys: Set<string>;
   /** True for a filler with repeated letters, such as "ummmm". */
   isElongatedFiller: (token: string) => boolean;
+  /** Returns the folded words for a value below 100. */
+  listNumberForms: (value: number) => string[];
   matchPhrases: PhraseMatcher<PhraseKind>;
   matchNumberWords: PhraseMatcher<number>;
   matchNegations: PhraseMatcher<true>;
@@ -51,6 +53,7 @@ function createPatternMatcher(patterns: string[], locale: LocaleTag): PhraseMatc
 
 function createLexicon(locale: LocaleTag): Lexicon {
   const content = getCallContent(locale);
+  const numberWords = NUMBER_WORD_LOADERS[locale]();
   const listKeys = (list: string): string[] =>
     splitList(list).map((phrase) => getPhraseKey(phrase, locale));
   const fillerKeys = listKeys(content.fillers);
@@ -78,10 +81,11 @@ function createLexicon(locale: LocaleTag): Lexicon {
       const collapsedToken = collapseRepeatedLetters(token);
       return collapsedToken !== token && collapsedFillers.has(collapsedToken);
     },
+    listNumberForms: (value) => numberWords.belowHundred.split("|")[value]?.split(",") ?? [],
     matchPhrases: createPhraseMatcher(
       new Map(keysByKind.flatMap(([kind, keys]) => keys.map((key) => [key, kind]))),
     ),
-    matchNumberWords: createNumberMatcher(NUMBER_WORD_LOADERS[locale]()),
+    matchNumberWords: createNumberMatcher(numberWords),
     matchNegations: createPatternMatcher(
       [...splitList(content.negations), negativeNumberPattern],
       locale,

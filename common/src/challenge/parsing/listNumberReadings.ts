@@ -1,6 +1,7 @@
 import type { PhraseMatch } from "./createPhraseMatcher";
 import type { Lexicon } from "./getLexicon";
 import { getTermText, isDigitToken, type Term } from "./parseReply";
+import { readHomophone } from "./readMistranscribedNumber";
 
 const MAX_DIGIT_COUNT = 3;
 
@@ -50,7 +51,11 @@ export function listNumberReadings(terms: Term[], lexicon: Lexicon): ReplyPositi
   }
 
   return units.map(({ token, term, nextTerm }, index) => {
-    if (term.kind !== "number") return { term, nextTerm, readings: [] };
+    if (term.kind !== "number") {
+      const value = readHomophone(token, lexicon);
+      const readings = value === undefined ? [] : [{ value, endIndex: index + 1, isWhole: true }];
+      return { term, nextTerm, readings };
+    }
     return { term, nextTerm, readings: isDigitToken(token) ? readDigits(index) : readWords(index) };
   });
 }

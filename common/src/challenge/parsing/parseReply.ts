@@ -18,10 +18,20 @@ export function isDigitToken(token: string): boolean {
   return /^-?\d/.test(token);
 }
 
+/** Returns NaN for a list such as "55,56,57". A separator before three digits groups thousands. */
+function parseDigitToken(token: string): number {
+  return Number(token.replace(/[.,](?=\d{3}$)/, "").replace(/[,٫]/, "."));
+}
+
+/** Returns a number in digits, so that "ten" equals "10", and other terms as their tokens. */
+export function listCanonicalTokens(term: Term): string[] {
+  return term.kind === "number" ? [String(term.value)] : term.tokens;
+}
+
 function readTerm(tokens: string[], index: number, lexicon: Lexicon): Term {
   const token = tokens[index] ?? "";
   if (isDigitToken(token)) {
-    return { kind: "number", tokens: [token], value: Number(token.replace(/[,٫]/, ".")) };
+    return { kind: "number", tokens: [token], value: parseDigitToken(token) };
   }
   const number = lexicon.matchNumberWords(tokens, index).pop();
   const phrase = lexicon.matchPhrases(tokens, index).pop();
@@ -54,14 +64,15 @@ export function markNumberPatterns(
   let markedEndIndex = 0;
   return terms.map((term, index) => {
     markedEndIndex = Math.max(markedEndIndex, matchPatterns(texts, index).pop()?.endIndex ?? 0);
-    return index < markedEndIndex ? { kind, tokens: term.tokens } : term;
+    return index < markedEndIndex ? { kind, tokens: listCanonicalTokens(term) } : term;
   });
 }
 
 /** Splits `utterances` into terms, longest match first. "Five more minutes" holds no number. */
 export function parseReply(utterances: string[], lexicon: Lexicon): Term[] {
-  const terms = utterances
-    .flatMap((utterance) => utterance.split(CLAUSE_BOUNDARY_PATTERN))
-    .flatMap((clause) => parseClause(clause, lexicon));
-  return markNumberPatterns(terms, lexicon.matchDurations, "snoozeRequest");
+  return utterances.flatMap((utterance) => {
+    const clauses = utterance.split(CLAUSE_BOUNDARY_PATTERN);
+    const terms = clauses.flatMap((clause) => parseClause(clause, lexicon));
+    return markNumberPatterns(terms, lexicon.matchDurations, "snoozeRequest");
+  });
 }

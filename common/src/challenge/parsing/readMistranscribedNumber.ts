@@ -10,7 +10,7 @@ const ROMAN_NUMERALS = ["", "c"].flatMap((hundreds) =>
   ROMAN_TENS.flatMap((tens) => ROMAN_UNITS.map((units) => hundreds + tens + units)),
 );
 
-function readHomophone(text: string | undefined, lexicon: Lexicon): number | undefined {
+export function readHomophone(text: string | undefined, lexicon: Lexicon): number | undefined {
   return Object.entries(lexicon.content.homophones ?? {}).find(([word]) => word === text)?.[1];
 }
 
