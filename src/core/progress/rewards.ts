@@ -1,0 +1,30 @@
+import type { Reward } from "../../models/Reward";
+
+/** The starter pass: one reward for each level, in ascending order. */
+export const REWARDS: Reward[] = [
+  { level: 1, type: "title", id: "newRiser", premium: false },
+  { level: 2, type: "frame", id: "rope", premium: false },
+  { level: 3, type: "piece", id: "teacup", premium: false },
+  { level: 4, type: "background", id: "clouds", premium: false },
+  { level: 5, type: "scene", id: "lighthouse", premium: true },
+  { level: 6, type: "title", id: "earlyBird", premium: false },
+  { level: 7, type: "frame", id: "laurel", premium: false },
+  { level: 8, type: "background", id: "fireflies", premium: true },
+  { level: 9, type: "piece", id: "rooster", premium: false },
+  { level: 10, type: "scene", id: "desertDunes", premium: false },
+  { level: 11, type: "title", id: "dawnChaser", premium: false },
+  { level: 12, type: "frame", id: "mosaic", premium: true },
+  { level: 13, type: "piece", id: "lantern", premium: false },
+  { level: 14, type: "background", id: "petals", premium: false },
+  { level: 15, type: "scene", id: "cityRooftops", premium: true },
+  { level: 16, type: "piece", id: "telephone", premium: false },
+  { level: 17, type: "frame", id: "sunburst", premium: false },
+  { level: 18, type: "background", id: "aurora", premium: true },
+  { level: 19, type: "title", id: "sunriseCaptain", premium: false },
+  { level: 20, type: "scene", id: "bambooForest", premium: true },
+  { level: 21, type: "piece", id: "sundial", premium: false },
+  { level: 22, type: "frame", id: "crystal", premium: true },
+  { level: 23, type: "background", id: "meteors", premium: false },
+  { level: 24, type: "scene", id: "balloonValley", premium: true },
+  { level: 25, type: "title", id: "morningMaster", premium: false },
+];

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
+
+import { levelAtom } from "../../../atoms/progress";
+import { Row } from "../../../components/layout";
+import { ListRow } from "../../../components/ListRow";
+import { Section } from "../../../components/Section";
+import { REWARDS } from "../../../core/progress/rewards";
+import { spacing } from "../../../theme/tokens";
+import { getItemName } from "../services/rewardTexts";
+import { LevelMarker } from "./rewards/LevelMarker";
+import { RewardButton } from "./rewards/RewardButton";
+import { RewardThumbnail } from "./rewards/RewardThumbnail";
+
+const SHOWN_REWARD_COUNT = 4;
+
+const Strip = styled(Row)`
+  padding: ${spacing.md}px ${spacing.sm}px ${spacing.xs}px;
+`;
+
+const Step = styled(RewardButton)`
+  flex: 1;
+  align-items: center;
+  gap: ${spacing.sm}px;
+`;
+
+/** The rewards of the current level and of the next few. */
+export function PassSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const level = useAtomValue(levelAtom);
+  const shownRewards = REWARDS.filter((reward) => reward.level < level + SHOWN_REWARD_COUNT).slice(
+    -SHOWN_REWARD_COUNT,
+  );
+  const nextReward = REWARDS.find((reward) => reward.level > level);
+
+  return (
+    <Section title={t("collection.pass")}>
+      <Strip>
+        {shownRewards.map((reward) => (
+          <Step key={reward.id} reward={reward}>
+            <RewardThumbnail reward={reward} />
+            <LevelMarker level={reward.level} direction="row" />
+          </Step>
+        ))}
+      </Strip>
+      <ListRow
+        title={t("collection.allRewards")}
+        description={nextReward && t("collection.next", { name: getItemName(t, nextReward.id) })}
+        onPress={() => navigation.navigate("StarterPass")}
+      />
+    </Section>
+  );
+}

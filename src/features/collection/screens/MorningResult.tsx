@@ -1,0 +1,75 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import styled from "styled-components/native";
+
+import { hasMorningSaveFailedAtom, progressAtom } from "../../../atoms/progress";
+import { AppButton } from "../../../components/AppButton";
+import { AppText } from "../../../components/AppText";
+import { Notice } from "../../../components/Notice";
+import { SafeAreaFrame } from "../../../components/SafeAreaFrame";
+import { acknowledgeUnlocks, getNewUnlocks } from "../../../core/progress/achievements";
+import { useRunAction } from "../../../hooks/useRunAction";
+import type { SceneId } from "../../../models/artIds";
+import { spacing } from "../../../theme/tokens";
+import { CallBackdrop } from "../components/CallBackdrop";
+import { LevelPanel } from "../components/result/LevelPanel";
+import { StarPlate } from "../components/result/StarPlate";
+import { StarReasons } from "../components/result/StarReasons";
+import { UnlockCards } from "../components/result/UnlockCards";
+import type { MorningOutcome } from "../services/explainStar";
+import { changeProgress } from "../services/progressQueue";
+
+const CONTENT_STYLE = { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg };
+
+interface MorningResultProps extends MorningOutcome {
+  backgroundId: SceneId;
+  onDone: () => void;
+}
+
+const Header = styled.View`
+  flex-grow: 1;
+  gap: ${spacing.sm}px;
+  padding: ${spacing.xl}px 0 ${spacing.sm}px;
+`;
+
+/** The stars come from `morning`. The level and unlocks follow the progress once it is saved. */
+export function MorningResult({ backgroundId, onDone, ...outcome }: MorningResultProps): ReactNode {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const progress = useAtomValue(progressAtom);
+  const hasSaveFailed = useAtomValue(hasMorningSaveFailedAtom);
+  const { stars } = outcome.morning;
+
+  function confirmResult(): void {
+    onDone();
+    void runAction((services) => changeProgress(services, acknowledgeUnlocks));
+  }
+
+  return (
+    <SafeAreaFrame
+      background={<CallBackdrop backgroundId={backgroundId} />}
+      footer={<AppButton size="ringing" label={t("common.done")} onPress={confirmResult} />}
+    >
+      <ScrollView contentContainerStyle={CONTENT_STYLE}>
+        <Header>
+          <AppText
+            role="heading"
+            variant="headlineLarge"
+            color="onScene"
+            isCentered
+            maxFontSizeMultiplier={1.2}
+          >
+            {t(stars.awake ? "morningResult.awakeTitle" : "morningResult.gaveUpTitle")}
+          </AppText>
+          <StarPlate stars={stars} />
+        </Header>
+        {hasSaveFailed && <Notice severity="error" message={t("morningResult.notSaved")} />}
+        <StarReasons outcome={outcome} />
+        <LevelPanel previousXp={progress.acknowledged.xp} xp={progress.xp} />
+        <UnlockCards {...getNewUnlocks(progress)} />
+      </ScrollView>
+    </SafeAreaFrame>
+  );
+}
