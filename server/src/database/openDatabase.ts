@@ -42,8 +42,6 @@ export async function openDatabase(databaseUrl: string, logger: Logger): Promise
     dialectOptions: {
       connectionTimeoutMillis: REQUEST_TIMEOUT_MS,
       query_timeout: REQUEST_TIMEOUT_MS,
-      // An instance that hangs in a transaction must not keep the shared trial counter locked.
-      idle_in_transaction_session_timeout: REQUEST_TIMEOUT_MS,
     },
   });
 }

@@ -1,5 +1,5 @@
 import { MAX_DAILY_CALL_COUNT } from "@wakeline/common/protocol/limits";
-import { literal, Op, type Transaction } from "sequelize";
+import { literal, Op } from "sequelize";
 
 import { defineCallCounter } from "../database/defineCallCounter";
 import { RefusalError } from "../errors/RefusalError";
@@ -21,7 +21,7 @@ interface CounterId {
 export interface CallQuota {
   /** Returns the number of calls used, or rejects when no further call is allowed. */
   checkAvailability(claim: Omit<CallClaim, "callCount">): Promise<number>;
-  /** Counts one call, or rejects and counts nothing. */
+  /** Counts one call, or rejects when it may not open. */
   countCall(claim: CallClaim): Promise<void>;
   pruneCounters(): Promise<void>;
   checkConnection(): Promise<void>;
@@ -54,23 +54,18 @@ export function createCallQuota({ database, config, getNowMs }: ServerDependenci
   }
 
   async function getCallCount({ key, date }: CounterId): Promise<number> {
-    const counter = await counters.findOne({ where: { key, date } });
+    const counter = await counters.findOne({ where: { key, date }, raw: true });
     return counter?.callCount ?? 0;
   }
 
-  /** Returns false, and changes no count, when the counter does not match `callCount`. */
+  /** Returns false, and changes nothing, when the counter does not match `callCount`. */
   async function incrementCounter(
     { key, date }: CounterId,
     callCount: number | { [Op.lt]: number },
-    transaction: Transaction,
   ): Promise<boolean> {
-    await counters.bulkCreate([{ key, date, callCount: 0 }], {
-      ignoreDuplicates: true,
-      transaction,
-    });
     const [rowCount] = await counters.update(
       { callCount: literal("call_count + 1") },
-      { where: { key, date, callCount }, transaction },
+      { where: { key, date, callCount } },
     );
     return rowCount === 1;
   }
@@ -87,15 +82,21 @@ export function createCallQuota({ database, config, getNowMs }: ServerDependenci
     return callCount;
   }
 
-  async function countCall(claim: CallClaim, transaction: Transaction): Promise<void> {
-    const counterId = { key: claim.counterKey, date: claim.date };
+  // A transaction would lock the row that all trials share for several round trips, and alarms
+  // ring in bursts. Without one, a failure midway can count a call too many, but never too few.
+  async function countCall(claim: CallClaim): Promise<void> {
+    const ownCounter = { key: claim.counterKey, date: claim.date };
+    const trialCaps = listTrialCaps(claim.trialAddressKey);
+    const rows = [ownCounter, ...trialCaps].map(({ key, date }) => ({ key, date, callCount: 0 }));
+    await counters.bulkCreate(rows, { ignoreDuplicates: true, returning: false });
+
     // Matching the count at issue refuses a replayed token and a fourth call alike.
-    if (!(await incrementCounter(counterId, claim.callCount, transaction))) {
+    if (!(await incrementCounter(ownCounter, claim.callCount))) {
       throw new RefusalError("sessionConflict", "A call has opened since sessionToken was issued");
     }
-    for (const trialCap of listTrialCaps(claim.trialAddressKey)) {
-      const isCounted = await incrementCounter(trialCap, { [Op.lt]: trialCap.cap }, transaction);
-      if (!isCounted) throw createTrialCapError();
+    for (const trialCap of trialCaps) {
+      if (!(await incrementCounter(trialCap, { [Op.lt]: trialCap.cap })))
+        throw createTrialCapError();
     }
   }
 
@@ -106,8 +107,7 @@ export function createCallQuota({ database, config, getNowMs }: ServerDependenci
 
   return {
     checkAvailability: (claim) => runQueries(() => checkAvailability(claim)),
-    countCall: (claim) =>
-      runQueries(() => database.transaction((transaction) => countCall(claim, transaction))),
+    countCall: (claim) => runQueries(() => countCall(claim)),
     pruneCounters: () => runQueries(pruneCounters),
     checkConnection: () => runQueries(() => database.authenticate()),
   };

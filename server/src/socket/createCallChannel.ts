@@ -29,7 +29,7 @@ export function createCallChannel(
 
   const callTimer = setTimeout(() => endCall("timeLimit"), timeouts.callMs);
   const idleTimer = setTimeout(() => endCall("idle"), timeouts.idleMs);
-  const pingTimer = setInterval(sendPing, timeouts.idleMs);
+  const pingTimer = setInterval(sendPing, timeouts.pongMs);
   const heartbeatTimer = setInterval(sendMessage, HEARTBEAT_INTERVAL_MS, { type: "heartbeat" });
 
   function releaseCall(reason: EndReason | "disconnected", error?: unknown): void {
