@@ -6,7 +6,6 @@ import {
   type AiRequest,
   type AiStage,
   createFakeAiService,
-  DEFAULT_AI_BEHAVIOR,
   type FakeAiBehavior,
 } from "../../dev/backend/createFakeAiService";
 import {
@@ -16,7 +15,6 @@ import {
 } from "../../dev/backend/localEnvironment";
 import { verifyTestReceipt } from "../../dev/backend/verifyTestReceipt";
 import { createAiService } from "../../server/src/ai/createAiService";
-import { encodeWav } from "../../server/src/audio/encodeWav";
 import { loadAiConfig } from "../../server/src/config/loadAiConfig";
 import { loadServerConfig } from "../../server/src/config/loadServerConfig";
 import type { Environment } from "../../server/src/config/parseEnvironment";
@@ -27,12 +25,12 @@ import { CALL_TIMEOUTS, type CallTimeouts } from "../../server/src/socket/callTi
 import type { VerifyReceipt } from "../../server/src/stores/Subscription";
 import type { Backend } from "../../src/core/platform/Backend";
 import { type CallRequestOptions, createEntitledRequest, createNodeBackend } from "./callRequests";
+import { createInstantAiBehavior } from "./createInstantAiBehavior";
 import { createTestDatabase, type TestDatabase } from "./createTestDatabase";
 import { openTestCall, type TestCall } from "./openTestCall";
 import { type DatabaseProxy, startDatabaseProxy } from "./startDatabaseProxy";
 
 export const TEST_NOW_MS = Date.parse("2027-01-15T06:00:00Z");
-export const MODEL_REPLY = "The model reacts.";
 
 interface TestServerOptions {
   environment?: Environment;
@@ -58,17 +56,6 @@ export interface TestServer {
   createRequest(options?: CallRequestOptions): Promise<CallSessionRequest>;
   openCall(options?: CallRequestOptions): Promise<TestCall>;
   stop(graceMs?: number): Promise<void>;
-}
-
-function createInstantAiBehavior(requests: AiRequest[]): FakeAiBehavior {
-  return {
-    ...DEFAULT_AI_BEHAVIOR,
-    delayMsByStage: { transcription: 0, chat: 0, speech: 0 },
-    tokenIntervalMs: 0,
-    generateReply: () => MODEL_REPLY,
-    synthesizeWav: () => encodeWav([Int16Array.of(1, -2, 3, ...new Array(97).fill(0))], 22_050),
-    onRequest: (request) => requests.push(request),
-  };
 }
 
 /**
