@@ -1,9 +1,11 @@
 import type { TFunction } from "i18next";
 
+import type { ClockReading } from "../../models/ClockReading";
 import type { Settings } from "../../models/Settings";
 import type { Formatter } from "../i18n/createFormatter";
 import type { Clock } from "../platform/Clock";
 import type { ScheduledAlarmTexts } from "../platform/Notifier";
+import { readClock } from "../time/readClock";
 import { createPlanningWindow, PLANNED_DAY_COUNT, type PlanningWindow } from "./planningWindow";
 
 interface PlanInputs {
@@ -16,8 +18,7 @@ interface PlanInputs {
 /** What every planner needs besides its own records. */
 export interface PlanContext extends Omit<PlanInputs, "clock"> {
   window: PlanningWindow;
-  bootId: string;
-  monotonicMs: number;
+  now: ClockReading;
   createTexts: (title: string, body: string) => ScheduledAlarmTexts;
 }
 
@@ -40,8 +41,7 @@ export function createPlanContext({ clock, formatter, settings, t }: PlanInputs)
     settings,
     t,
     window: createPlanningWindow(clock.getNowMs(), clock.getTimeZone(), PLANNED_DAY_COUNT),
-    bootId: clock.getBootId(),
-    monotonicMs: clock.getMonotonicMs(),
+    now: readClock(clock),
     createTexts: (title, body) => ({ ...sharedTexts, title, body }),
   };
 }

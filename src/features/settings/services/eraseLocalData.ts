@@ -1,4 +1,5 @@
 import { applyLayoutDirection } from "../../../atoms/localization";
+import { liveQuotaAtom } from "../../../atoms/premium";
 import { refreshApp } from "../../../atoms/refreshApp";
 import type { Services } from "../../../atoms/Services";
 import { installationAtom, userSettingsAtom } from "../../../atoms/settings";
@@ -6,7 +7,7 @@ import { quarantinedKeysAtom } from "../../../atoms/storageStatus";
 import { dismissMissedOccurrences } from "../../alarms";
 
 /** Erasing these would restart the trial or the daily call limit. */
-const RETAINED_KEYS = [installationAtom.key, "liveQuota"];
+const RETAINED_KEYS = [installationAtom.key, liveQuotaAtom.key];
 
 export async function eraseLocalData(services: Services): Promise<void> {
   const { documents, store, storedAtoms } = services;

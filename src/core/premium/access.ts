@@ -1,0 +1,40 @@
+import { TRIAL_DAY_COUNT, TRIAL_DURATION_MS } from "@wakeline/common/protocol/limits";
+
+import type { ClockReading } from "../../models/ClockReading";
+import type { Installation } from "../../models/Installation";
+import type { Subscription } from "../../models/Subscription";
+import { DAY_MS, MINUTE_MS } from "../time/units";
+
+/** Network time corrections are smaller than this. */
+const ROLLBACK_TOLERANCE_MS = MINUTE_MS;
+
+export interface Access {
+  /** True during the trial too. */
+  hasPremium: boolean;
+  isSubscribed: boolean;
+  trialDaysLeft: number;
+}
+
+export function computeAccess(
+  installation: Installation | null,
+  subscription: Subscription | null,
+  nowMs: number,
+): Access {
+  const trialRemainingMs = installation
+    ? installation.trialStartedAt + TRIAL_DURATION_MS - nowMs
+    : 0;
+  const trialDaysLeft = Math.min(
+    TRIAL_DAY_COUNT,
+    Math.max(0, Math.ceil(trialRemainingMs / DAY_MS)),
+  );
+  const isSubscribed = (subscription?.premiumUntil ?? 0) > nowMs;
+  return { hasPremium: isSubscribed || trialDaysLeft > 0, isSubscribed, trialDaysLeft };
+}
+
+/** Returns a lower bound on how far the wall clock was set back between two readings. */
+export function measureClockRollbackMs(previous: ClockReading, current: ClockReading): number {
+  const minElapsedMs =
+    current.monotonicMs - (current.bootId === previous.bootId ? previous.monotonicMs : 0);
+  const rollbackMs = previous.epochMs + minElapsedMs - current.epochMs;
+  return rollbackMs > ROLLBACK_TOLERANCE_MS ? rollbackMs : 0;
+}

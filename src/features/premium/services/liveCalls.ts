@@ -1,0 +1,53 @@
+import { CALL_OPEN_TIMEOUT_MS, MAX_DAILY_CALL_COUNT } from "@wakeline/common/protocol/limits";
+
+import { entitlementAtom, liveQuotaAtom, subscriptionAtom } from "../../../atoms/premium";
+import type { Services } from "../../../atoms/Services";
+import { userSettingsAtom } from "../../../atoms/settings";
+import { toLocalDate } from "../../../core/time/zonedTime";
+import { renewEntitlement } from "./entitlements";
+import { getAccess, getInstallation } from "./getAccess";
+
+function getTodayQuota({ clock, store }: Services): { date: string; callsUsed: number } {
+  const date = toLocalDate(clock.getNowMs(), clock.getTimeZone());
+  const quota = store.get(liveQuotaAtom);
+  return quota?.date === date ? quota : { date, callsUsed: 0 };
+}
+
+export function countRemainingCalls(services: Services): number {
+  return Math.max(0, MAX_DAILY_CALL_COUNT - getTodayQuota(services).callsUsed);
+}
+
+/** A stored receipt counts even after `premiumUntil`, because the subscription may have renewed. */
+export function isLiveCallAllowed(services: Services): boolean {
+  const { backend, store } = services;
+  if (backend.url === null || store.get(userSettingsAtom).keepCallsOffline) return false;
+  return (
+    countRemainingCalls(services) > 0 &&
+    (getAccess(services).hasPremium || store.get(subscriptionAtom) !== null)
+  );
+}
+
+function findValidToken({ clock, store }: Services): string | undefined {
+  const entitlement = store.get(entitlementAtom);
+  const isValid =
+    entitlement !== null && entitlement.tokenExpiresAtMs > clock.getNowMs() + CALL_OPEN_TIMEOUT_MS;
+  return isValid ? entitlement.token : undefined;
+}
+
+/** Renews an expired entitlement once, and rejects if there is still no valid one. */
+export async function getCallCredentials(
+  services: Services,
+  signal: AbortSignal,
+): Promise<{ installId: string; entitlement: string }> {
+  if (findValidToken(services) === undefined && !signal.aborted) {
+    await renewEntitlement(services, services.store.get(subscriptionAtom)?.receipt);
+  }
+  const entitlement = findValidToken(services);
+  if (entitlement === undefined) throw new Error("The server granted no entitlement");
+  return { installId: getInstallation(services).installId, entitlement };
+}
+
+export function recordLiveCall(services: Services): Promise<void> {
+  const { date, callsUsed } = getTodayQuota(services);
+  return liveQuotaAtom.update(services, () => ({ date, callsUsed: callsUsed + 1 }));
+}
