@@ -5,6 +5,7 @@ import styled from "styled-components/native";
 
 import { spacing } from "../theme/tokens";
 import { Fill } from "./layout";
+import { FLOATING_ACTION_CLEARANCE } from "./ScrollContent";
 import { SnackbarHost } from "./SnackbarHost";
 
 export interface SafeAreaFrameProps {
@@ -21,15 +22,16 @@ const Root = styled.KeyboardAvoidingView`
   background-color: ${({ theme }) => theme.colors.background};
 `;
 
-const FloatingLayer = styled.View`
+const SnackbarSlot = styled.View<{ $isRaised: boolean }>`
   position: absolute;
-  inset: 0;
-  justify-content: flex-end;
+  bottom: ${({ $isRaised }) => ($isRaised ? FLOATING_ACTION_CLEARANCE - spacing.lg : 0)}px;
+  width: 100%;
 `;
 
 const FloatingActionSlot = styled.View`
-  align-self: flex-end;
-  margin: ${spacing.lg}px;
+  position: absolute;
+  bottom: ${spacing.lg}px;
+  inset-inline-end: ${spacing.lg}px;
 `;
 
 const Footer = styled.View`
@@ -59,10 +61,10 @@ export function SafeAreaFrame({
       >
         <Fill>
           {children}
-          <FloatingLayer pointerEvents="box-none">
+          <SnackbarSlot $isRaised={Boolean(floatingAction)}>
             <SnackbarHost />
-            {floatingAction && <FloatingActionSlot>{floatingAction}</FloatingActionSlot>}
-          </FloatingLayer>
+          </SnackbarSlot>
+          {floatingAction && <FloatingActionSlot>{floatingAction}</FloatingActionSlot>}
         </Fill>
         {footer && <Footer>{footer}</Footer>}
       </Fill>

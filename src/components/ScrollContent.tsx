@@ -3,7 +3,7 @@ import { ScrollView } from "react-native";
 
 import { spacing } from "../theme/tokens";
 
-const FLOATING_ACTION_CLEARANCE = 96;
+export const FLOATING_ACTION_CLEARANCE = 96;
 
 const CONTENT_STYLE = { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs };
 

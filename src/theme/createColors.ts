@@ -50,7 +50,7 @@ export function createColors(definition: ThemeDefinition, scheme: ColorScheme): 
     onSecondary: getSecondary(100, 20),
     secondaryContainer: getSecondary(90, 26),
     onSecondaryContainer: getSecondary(10, 92),
-    tertiary: getAccent(42, 78),
+    tertiary: getAccent(46, 78),
     onTertiary: getAccent(100, 16),
     tertiaryContainer: getAccent(91, 26),
     onTertiaryContainer: getAccent(12, 92),
