@@ -1,4 +1,6 @@
 import { gradeAnswer } from "@wakeline/common/challenge/gradeAnswer";
+import { getLexicon } from "@wakeline/common/challenge/parsing/getLexicon";
+import fc from "fast-check";
 
 describe("from 85 in sevens", () => {
   const gradeReply = (...utterances: string[]) =>
@@ -83,4 +85,30 @@ it.each([
   ["ar", 53, "خمسون سبعة وأربعون أربعة وأربعون واحد وأربعون ثمانية وثلاثون"],
 ])("finds the boundaries between numbers in %s", (locale, start, reply) => {
   expect(gradeAnswer({ type: "countback", start, step: 3 }, [reply], locale)).toBe("correct");
+});
+
+describe.each(["en", "fr", "id", "ar", "zh-Hans"])("number words in %s", (locale) => {
+  const spell = (value: number) => getLexicon(locale).listNumberForms(value)[0];
+
+  it("pass only when no step is wrong", () => {
+    const counts = fc.record({
+      start: fc.integer({ min: 50, max: 100 }),
+      step: fc.constantFrom(3 as const, 7 as const),
+      errorIndex: fc.nat(4),
+      error: fc.integer({ min: -1, max: 1 }),
+    });
+
+    fc.assert(
+      fc.property(counts, ({ start, step, errorIndex, error }) => {
+        const reply = [0, 1, 2, 3, 4]
+          .map((index) => spell(start - (index + 1) * step + (index === errorIndex ? error : 0)))
+          .join(" ");
+
+        expect(gradeAnswer({ type: "countback", start, step }, [reply], locale) === "correct").toBe(
+          error === 0,
+        );
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  });
 });

@@ -32,11 +32,18 @@ function listNextStates(
   return states;
 }
 
-/** True for other words, a retraction ("52, no, 51"), the step ("minus 7") and "the next one". */
-function isSkippable({ term, nextTerm, readings }: ReplyPosition, step: number): boolean {
-  if (term.kind !== "number" || readings.length === 0) return true;
-  if (nextTerm?.kind === "correction" || term.value === step) return true;
-  return readings[0]?.value === 1 && !isDigitToken(getTermText(term));
+/** True for the "one" of "the next one", which before "sixty four" is parsed as part of 164. */
+function isPronoun({ term, isTermStart, readings }: ReplyPosition): boolean {
+  const { value = 0 } = term;
+  if (!isTermStart || isDigitToken(getTermText(term))) return false;
+  return value === 1 || (value > 100 && readings[0]?.value === 1);
+}
+
+/** True for other words, a retracted number ("52, no, 51") and the step itself ("minus 7"). */
+function isSkippable(position: ReplyPosition, step: number): boolean {
+  const { term, nextTerm } = position;
+  if (term.kind !== "number" || isPronoun(position)) return true;
+  return nextTerm?.kind === "correction" || term.value === step;
 }
 
 /** Follows every reading of the reply at once, and passes when any of them counts correctly. */

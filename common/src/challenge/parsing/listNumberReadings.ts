@@ -16,6 +16,7 @@ export interface ReplyPosition {
   term: Term;
   /** The term after `term`. */
   nextTerm: Term | undefined;
+  isTermStart: boolean;
   readings: NumberReading[];
 }
 
@@ -50,12 +51,16 @@ export function listNumberReadings(terms: Term[], lexicon: Lexicon): ReplyPositi
     return matches.map((match, index) => ({ ...match, isWhole: index === matches.length - 1 }));
   }
 
-  return units.map(({ token, term, nextTerm }, index) => {
-    if (term.kind !== "number") {
-      const value = readHomophone(token, lexicon);
-      const readings = value === undefined ? [] : [{ value, endIndex: index + 1, isWhole: true }];
-      return { term, nextTerm, readings };
-    }
-    return { term, nextTerm, readings: isDigitToken(token) ? readDigits(index) : readWords(index) };
-  });
+  function listReadings(token: string, term: Term, index: number): NumberReading[] {
+    if (term.kind === "number") return isDigitToken(token) ? readDigits(index) : readWords(index);
+    const value = readHomophone(token, lexicon);
+    return value === undefined ? [] : [{ value, endIndex: index + 1, isWhole: true }];
+  }
+
+  return units.map(({ token, term, nextTerm }, index) => ({
+    term,
+    nextTerm,
+    isTermStart: units[index - 1]?.term !== term,
+    readings: listReadings(token, term, index),
+  }));
 }
