@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createApp } from "../src/app/createApp";
 import { createFakePhone, type FakePhone, type PhoneOptions } from "./createFakePhone";
 
+const ONBOARDING_STEP_COUNT = 5;
 const TICK_INTERVAL_MS = 1_000;
 
 interface RenderOptions extends PhoneOptions {
@@ -41,6 +42,10 @@ export async function renderApp({ configurePhone, ...phoneOptions }: RenderOptio
     await advanceTime(0);
   }
 
+  function pressElement(name: ElementName, role = "button") {
+    return runAction(() => fireEvent.press(screen.getByRole(role, { name })));
+  }
+
   async function launchProcess() {
     const { App, runtime } = createApp(phone);
     const { unmount } = render(<App />);
@@ -65,8 +70,10 @@ export async function renderApp({ configurePhone, ...phoneOptions }: RenderOptio
       phone.clock.suspend(dueMs - phone.clock.getNowMs());
       await advanceTime(0);
     },
-    press: (name: ElementName, role = "button") =>
-      runAction(() => fireEvent.press(screen.getByRole(role, { name }))),
+    press: pressElement,
+    async completeOnboarding() {
+      for (let index = 0; index < ONBOARDING_STEP_COUNT; index++) await pressElement("Continue");
+    },
     typeText: (label: ElementName, text: string) =>
       runAction(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     setForeground: (isForeground: boolean) =>

@@ -9,6 +9,7 @@ import { watchFiredOccurrences } from "./services/watchFiredOccurrences";
 export { ProofFields } from "./components/ProofFields";
 export { ScheduleFields } from "./components/ScheduleFields";
 export { WakeFields } from "./components/WakeFields";
+export { useNextRingMs } from "./hooks/useAlarmSummaries";
 export { type TemplateForm, useTemplateForm } from "./hooks/useTemplateForm";
 export { switchAlarms } from "./services/alarmActions";
 export { describeWakeOptions, getProfileName } from "./services/alarmTexts";

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { alarmListAtom } from "../../../atoms/alarms";
 import { AddButton } from "../../../components/AddButton";
 import { AppButton } from "../../../components/AppButton";
 import { EmptyState } from "../../../components/EmptyState";
@@ -13,12 +11,13 @@ import { Column } from "../../../components/layout";
 import { Screen } from "../../../components/Screen";
 import { LIST_CONTENT_STYLE } from "../../../components/ScrollContent";
 import { ReadinessNotice } from "../../diagnostics";
+import { TrialStatus } from "../../premium";
 import { AlarmListItem } from "../components/AlarmListItem";
 import { FailureNotices } from "../components/FailureNotices";
 import { NextRingCard } from "../components/NextRingCard";
 import { useAlarmActions } from "../hooks/useAlarmActions";
-import { useAlarmCalendar } from "../hooks/useAlarmCalendar";
-import { type AlarmSummary, summarizeAlarms } from "../services/summarizeAlarm";
+import { useAlarmSummaries } from "../hooks/useAlarmSummaries";
+import type { AlarmSummary } from "../services/summarizeAlarm";
 
 function renderItem({ item: { nextRing, ...summary } }: { item: AlarmSummary }): ReactElement {
   return <AlarmListItem {...summary} isOn={nextRing !== null} />;
@@ -28,13 +27,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { addAlarm } = useAlarmActions();
-  const alarms = useAtomValue(alarmListAtom);
-  const calendar = useAlarmCalendar();
-  const { summaries, earliest } = useMemo(
-    () => summarizeAlarms(alarms, calendar),
-    [alarms, calendar],
-  );
-  const hasAlarms = alarms.length > 0;
+  const { summaries, earliest, window } = useAlarmSummaries();
+  const hasAlarms = summaries.length > 0;
 
   return (
     <Screen
@@ -66,7 +60,8 @@ export function HomeScreen(): ReactNode {
           <Column $gap="md">
             <ReadinessNotice />
             <FailureNotices />
-            {hasAlarms && <NextRingCard summary={earliest} window={calendar.window} />}
+            {hasAlarms && <NextRingCard summary={earliest} window={window} />}
+            <TrialStatus />
           </Column>
         }
         ListEmptyComponent={

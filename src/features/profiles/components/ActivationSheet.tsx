@@ -48,7 +48,7 @@ export function ActivationSheet({
         onChange={setSwitchesOtherAlarmsOff}
       />
       <SheetContent>
-        <AppButton label={t("profiles.activate")} onPress={handleActivate} />
+        <AppButton label={t("profiles.confirmActivation")} onPress={handleActivate} />
       </SheetContent>
     </Sheet>
   );

@@ -9,6 +9,7 @@ import { Section } from "../../../components/Section";
 import { ToggleRow } from "../../../components/ToggleRow";
 import { useSettings } from "../../../hooks/useSettings";
 import { THEME_DEFINITIONS } from "../../../theme/themeDefinitions";
+import { AccessRow } from "../../premium";
 import { EraseRow } from "../components/EraseRow";
 import { NameField } from "../components/NameField";
 import { OfflineCallsRow } from "../components/PrivacySummary";
@@ -24,6 +25,7 @@ export function SettingsOverviewScreen(): ReactNode {
       <ScrollContent>
         <NameField />
         <Section>
+          <AccessRow />
           <ListRow
             icon="palette-outline"
             title={t("settings.theme")}
