@@ -6,7 +6,7 @@ import { MICROPHONE_SAMPLE_RATE_HZ } from "../../src/core/platform/audio";
 export type Signal = (timeMs: number) => number;
 
 // Each lookup of a global is slow in Jest's sandbox, and these are used for every sample.
-const { exp, floor, max, min, PI, sin } = Math;
+const { ceil, exp, floor, max, min, PI, sin } = Math;
 
 const ROOM_NOISE_AMPLITUDE = 0.001;
 const KNOCK_DURATION_MS = 200;
