@@ -57,8 +57,17 @@ export function createRuntime(services: Services, features: Feature[]): Runtime 
     }
   }
 
+  async function refreshFeatures(): Promise<void> {
+    await Promise.all(
+      features.map(({ refresh }) =>
+        refresh?.(services).catch((error) => logError("Refreshing a feature failed", error)),
+      ),
+    );
+  }
+
   async function handleForegroundChange(isForeground: boolean): Promise<void> {
     store.set(isForegroundAtom, isForeground);
+    void refreshFeatures();
     if (!isForeground) return;
     await refreshApp(services);
     applyLayoutDirection(services);
@@ -69,6 +78,7 @@ export function createRuntime(services: Services, features: Feature[]): Runtime 
     // The data may have been loaded by a headless task, long before the interface opened.
     refreshSystemSettings(services);
     subscriptions.push(lifecycle.addForegroundListener(handleForegroundChange));
+    void refreshFeatures();
     await Promise.all(features.map(startFeature));
     applyLayoutDirection(services);
     void refreshApp(services);
@@ -78,6 +88,7 @@ export function createRuntime(services: Services, features: Feature[]): Runtime 
     start: () => (starting ??= startFeatures()),
     async syncSchedule() {
       await (loading ??= loadData());
+      await refreshFeatures();
       await refreshApp(services);
     },
     stop: () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()),

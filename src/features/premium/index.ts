@@ -7,6 +7,7 @@ import {
 } from "../../atoms/premium";
 import type { Feature } from "../Feature";
 import { PremiumScreen } from "./screens/PremiumScreen";
+import { recordClockCheckpoint } from "./services/recordClockCheckpoint";
 import { startPremium } from "./services/startPremium";
 
 export { AccessRow } from "./components/AccessRow";
@@ -23,5 +24,6 @@ export const premiumFeature: Feature = {
     liveQuotaAtom,
     subscriptionAtom,
   ],
+  refresh: recordClockCheckpoint,
   start: startPremium,
 };

@@ -4,13 +4,12 @@ import styled from "styled-components/native";
 
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
-import { Scene } from "../../../components/art/Scene";
-import { SceneScrim } from "../../../components/art/SceneScrim";
 import { Card, Row } from "../../../components/layout";
 import type { PlanningWindow } from "../../../core/scheduling/planningWindow";
 import { toLocalDate, toLocalTime } from "../../../core/time/zonedTime";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { spacing } from "../../../theme/tokens";
+import { CallBackdrop } from "../../collection";
 import { useAlarmActions } from "../hooks/useAlarmActions";
 import type { AlarmSummary } from "../services/summarizeAlarm";
 
@@ -71,8 +70,7 @@ function NextRingDetails({ summary, window }: NextRingCardProps): ReactNode {
 export function NextRingCard(props: NextRingCardProps): ReactNode {
   return (
     <SceneCard>
-      <Scene sceneId={props.summary?.alarm.backgroundId ?? "mountainLake"} />
-      <SceneScrim />
+      <CallBackdrop backgroundId={props.summary?.alarm.backgroundId ?? "mountainLake"} />
       <NextRingDetails {...props} />
     </SceneCard>
   );

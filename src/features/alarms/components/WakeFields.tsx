@@ -8,6 +8,7 @@ import { ToggleRow } from "../../../components/ToggleRow";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { GIVE_UP_DELAY_MS } from "../../../models/difficulty";
 import { CallerRow } from "../../callers";
+import { SceneRow } from "../../collection";
 import type { TemplateForm } from "../hooks/useTemplateForm";
 import { QuietToneFields } from "./QuietToneFields";
 
@@ -81,6 +82,10 @@ export function WakeFields({ form }: { form: TemplateForm }): ReactNode {
       ) : (
         <CallFields form={form} />
       )}
+      <SceneRow
+        value={values.backgroundId}
+        onChange={(backgroundId) => changeValues({ backgroundId })}
+      />
     </Section>
   );
 }

@@ -10,8 +10,10 @@ import { IconAction } from "../../../components/IconAction";
 import { Column } from "../../../components/layout";
 import { Screen } from "../../../components/Screen";
 import { LIST_CONTENT_STYLE } from "../../../components/ScrollContent";
+import { LevelSummary } from "../../collection";
 import { ReadinessNotice } from "../../diagnostics";
 import { TrialStatus } from "../../premium";
+import { PendingProofNotice } from "../../wake";
 import { AlarmListItem } from "../components/AlarmListItem";
 import { FailureNotices } from "../components/FailureNotices";
 import { NextRingCard } from "../components/NextRingCard";
@@ -60,10 +62,12 @@ export function HomeScreen(): ReactNode {
           <Column $gap="md">
             <ReadinessNotice />
             <FailureNotices />
+            <PendingProofNotice />
             {hasAlarms && <NextRingCard summary={earliest} window={window} />}
             <TrialStatus />
           </Column>
         }
+        ListFooterComponent={hasAlarms ? <LevelSummary /> : null}
         ListEmptyComponent={
           <EmptyState
             subject="alarms"

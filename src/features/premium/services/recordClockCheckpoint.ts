@@ -8,14 +8,18 @@ import { readClock } from "../../../core/time/readClock";
 export async function recordClockCheckpoint(services: Services): Promise<void> {
   const { clock, store } = services;
   const installation = store.get(installationAtom);
-  if (installation === null) return;
-
   const reading = readClock(clock);
   const rollbackMs = measureClockRollbackMs(store.get(clockCheckpointAtom) ?? reading, reading);
-  const trialStartedAt = installation.trialStartedAt - rollbackMs;
   await Promise.all([
     clockCheckpointAtom.update(services, () => reading),
     rollbackMs > 0 &&
-      installationAtom.update(services, () => ({ ...installation, trialStartedAt })),
+      installationAtom.update(
+        services,
+        () =>
+          installation && {
+            ...installation,
+            trialStartedAt: installation.trialStartedAt - rollbackMs,
+          },
+      ),
   ]);
 }

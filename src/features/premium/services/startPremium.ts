@@ -6,7 +6,6 @@ import { isOnboardedAtom } from "../../../atoms/settings";
 import { withTimeout } from "../../../core/async/withTimeout";
 import type { Unsubscribe } from "../../../core/platform/events";
 import { renewEntitlement } from "./entitlements";
-import { recordClockCheckpoint } from "./recordClockCheckpoint";
 
 const STORE_TIMEOUT_MS = 10_000;
 const UNFINISHED_PURCHASE_RETRY_MS = 60_000;
@@ -33,7 +32,6 @@ export function startPremium(services: Services): Unsubscribe {
   async function refreshAccess(receipt?: Receipt): Promise<void> {
     if (!store.get(isOnboardedAtom)) return;
     try {
-      await recordClockCheckpoint(services);
       await renewEntitlement(services, receipt ?? (await findReceipt(services)));
     } catch (error) {
       logError("Refreshing the entitlement failed", error);

@@ -56,12 +56,12 @@ export function ProfileCard({
           </AppText>
         </Fill>
         {isActive ? (
-          <>
+          <Row $gap="sm">
             <AppIcon name="check-circle" color="primary" />
             <AppText variant="labelLarge" color="primary">
               {t("profiles.active")}
             </AppText>
-          </>
+          </Row>
         ) : (
           <AppButton
             variant="tonal"

@@ -1,14 +1,17 @@
+import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { ListRow } from "../../../components/ListRow";
 import { useRunAction } from "../../../hooks/useRunAction";
+import { hasPendingWakeAtom } from "../../wake";
 import { eraseLocalData } from "../services/eraseLocalData";
 
 export function EraseRow(): ReactNode {
   const { t } = useTranslation();
   const runAction = useRunAction();
+  const hasPendingWake = useAtomValue(hasPendingWakeAtom);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleConfirm(): void {
@@ -21,6 +24,8 @@ export function EraseRow(): ReactNode {
       <ListRow
         icon="delete-forever-outline"
         color="error"
+        disabled={hasPendingWake}
+        description={hasPendingWake ? t("settings.eraseUnavailable") : undefined}
         title={t("settings.erase")}
         onPress={() => setIsConfirming(true)}
       />
