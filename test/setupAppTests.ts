@@ -1,3 +1,4 @@
+import failOnConsole from "jest-fail-on-console";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock(
@@ -6,6 +7,7 @@ jest.mock(
 );
 
 setUpTests();
+failOnConsole();
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });

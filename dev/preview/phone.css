@@ -49,3 +49,8 @@ body > aside {
   color: #fff;
   font-family: sans-serif;
 }
+
+/* A phone aligns text by the layout direction, not by the text's own. */
+[dir="auto"] {
+  direction: inherit;
+}

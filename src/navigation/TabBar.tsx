@@ -59,6 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               variant="labelMedium"
               color={isSelected ? "onSurface" : "onSurfaceVariant"}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
             >
               {label}
