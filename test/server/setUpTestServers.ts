@@ -86,6 +86,7 @@ export function setUpTestServers(): (options?: TestServerOptions) => Promise<Tes
       ...LOCAL_SERVER_ENVIRONMENT,
       ...createFakeAiEnvironment(aiServer.url),
       DATABASE_URL: databaseProxy.url,
+      AI_TIMEOUT_MS: "30000",
       ...options.environment,
     };
     const service = await createServer({

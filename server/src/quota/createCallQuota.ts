@@ -53,11 +53,6 @@ export function createCallQuota({ database, config, getNowMs }: ServerDependenci
     ];
   }
 
-  async function getCallCount({ key, date }: CounterId): Promise<number> {
-    const counter = await counters.findOne({ where: { key, date }, raw: true });
-    return counter?.callCount ?? 0;
-  }
-
   /** Returns false, and changes nothing, when the counter does not match `callCount`. */
   async function incrementCounter(
     { key, date }: CounterId,
@@ -71,13 +66,20 @@ export function createCallQuota({ database, config, getNowMs }: ServerDependenci
   }
 
   async function checkAvailability(claim: Omit<CallClaim, "callCount">): Promise<number> {
-    const callCount = await getCallCount({ key: claim.counterKey, date: claim.date });
+    const ownCounter = { key: claim.counterKey, date: claim.date };
+    const trialCaps = listTrialCaps(claim.trialAddressKey);
+    const counterIds = [ownCounter, ...trialCaps].map(({ key, date }) => ({ key, date }));
+    const rows = await counters.findAll({ where: { [Op.or]: counterIds }, raw: true });
+    const getCallCount = ({ key }: CounterId): number =>
+      rows.find((row) => row.key === key)?.callCount ?? 0;
+
+    const callCount = getCallCount(ownCounter);
     if (callCount >= MAX_DAILY_CALL_COUNT) {
       const message = `All ${MAX_DAILY_CALL_COUNT} calls of ${claim.date} are used`;
       throw new RefusalError("quotaExceeded", message);
     }
-    for (const trialCap of listTrialCaps(claim.trialAddressKey)) {
-      if ((await getCallCount(trialCap)) >= trialCap.cap) throw createTrialCapError();
+    for (const trialCap of trialCaps) {
+      if (getCallCount(trialCap) >= trialCap.cap) throw createTrialCapError();
     }
     return callCount;
   }

@@ -10,7 +10,7 @@ import { closeSocket } from "./closeSocket";
 import { createInputParser } from "./createInputParser";
 
 /** Small enough that a slow link delivers a frame well within the app's stall timeout. */
-const AUDIO_FRAME_BYTES = 16_000;
+const AUDIO_FRAME_BYTES = 32_768;
 /** Holds a long turn at 48 kHz. */
 const MAX_BUFFERED_BYTES = 2_000_000;
 
