@@ -1,0 +1,38 @@
+import { CALLERS } from "@wakeline/common/callers/callers";
+
+import type { AppDependencies } from "../../../../core/platform/AppDependencies";
+import { checkCapability } from "../checkCapability";
+import type { CallOptions } from "./Call";
+import { runPlayback } from "./runPlayback";
+
+export interface PhoneVoice {
+  /** Resolves false, without sound, if the phone has no offline voice for `locale`. */
+  speakText(text: string, locale: string, signal: AbortSignal): Promise<boolean>;
+}
+
+/** The phone's speech synthesizer, with the caller's pitch and rate. */
+export function createPhoneVoice(dependencies: AppDependencies, options: CallOptions): PhoneVoice {
+  const { speechSynthesizer } = dependencies;
+  const { pitch, rate } = CALLERS[options.test.callerId];
+  const availabilityByLocale: Partial<Record<string, Promise<boolean>>> = {};
+
+  function hasOfflineVoice(locale: string): Promise<boolean> {
+    return (availabilityByLocale[locale] ??= checkCapability(dependencies, "hasOfflineVoice", () =>
+      speechSynthesizer.hasOfflineVoice(locale),
+    ));
+  }
+
+  // The first lookup starts the speech engine, which can take seconds.
+  void hasOfflineVoice(options.test.locale);
+
+  return {
+    async speakText(text, locale, signal) {
+      if (!(await hasOfflineVoice(locale))) return false;
+      await runPlayback(
+        (playback) => speechSynthesizer.speak(text, { ...playback, locale, pitch, rate }),
+        { ...options, signal },
+      );
+      return true;
+    },
+  };
+}
