@@ -5,6 +5,7 @@ import AudioRecord from "react-native-audio-record";
 import { type CaptureOptions, MICROPHONE_SAMPLE_RATE_HZ } from "../audio";
 import { waitUnlessAborted } from "./abort";
 
+/** Resolves when `signal` aborts, and when iOS interrupts the audio session. */
 export async function captureSamples({ signal, onSamples }: CaptureOptions): Promise<void> {
   const subscriptions = [
     AudioRecord.on("data", (base64Samples) => {
@@ -12,16 +13,19 @@ export async function captureSamples({ signal, onSamples }: CaptureOptions): Pro
     }),
   ];
 
-  const failure = new Promise<never>((_resolve, reject) => {
-    subscriptions.push(AudioRecord.on("error", (message) => reject(new Error(message))));
+  const completion = new Promise<void>((resolve, reject) => {
+    subscriptions.push(
+      AudioRecord.on("interruption", () => resolve()),
+      AudioRecord.on("error", (message) => reject(new Error(message))),
+    );
     AudioRecord.init({ sampleRate: MICROPHONE_SAMPLE_RATE_HZ, channels: 1, bitsPerSample: 16 });
     AudioRecord.start().catch(reject);
   });
 
   try {
-    await waitUnlessAborted(failure, signal);
+    await waitUnlessAborted(completion, signal);
   } finally {
-    subscriptions.forEach((subscription) => subscription.remove());
     await AudioRecord.stop();
+    subscriptions.forEach((subscription) => subscription.remove());
   }
 }

@@ -6,8 +6,11 @@ import { captureSamples } from "./captureSamples";
 import { recognizeUtterance } from "./recognizeUtterance";
 import { withAudioSession } from "./withAudioSession";
 
+/** Restarts after an interruption, such as the system alert of an overlapping alarm. */
 async function captureAudio(options: CaptureOptions): Promise<void> {
-  await withAudioSession(options.signal, () => captureSamples(options));
+  while (!options.signal.aborted) {
+    await withAudioSession(options.signal, () => captureSamples(options));
+  }
 }
 
 /**

@@ -1,4 +1,5 @@
 import Voice from "@react-native-voice/voice";
+import { Platform } from "react-native";
 
 import type { RecognitionOptions } from "../audio";
 import { waitUnlessAborted } from "./abort";
@@ -53,6 +54,8 @@ async function runRecognizer({
       onPartialText(text);
     };
     Voice.onSpeechResults = ({ value }) => {
+      // On iOS this event precedes every partial result, so it does not mark the end.
+      if (Platform.OS === "ios") return;
       text = value?.[0]?.trim() || text;
       resolve();
     };

@@ -1,10 +1,10 @@
 import "../../../../../test/device/installNativeModules";
 
-import { DeviceEventEmitter, NativeModules } from "react-native";
+import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 
 import { createAudioInput } from "../../../../../src/core/platform/device/createAudioInput";
 
-const { RNAudioRecord, Voice, WakelineSpeech } = NativeModules;
+const { RNAudioRecord, Voice, WakelineDevice, WakelineSpeech } = NativeModules;
 
 async function startRecognition(input = createAudioInput()) {
   const controller = new AbortController();
@@ -24,6 +24,7 @@ async function startCapture(input = createAudioInput()) {
 }
 
 function emitPartialText(text: string) {
+  if (Platform.OS === "ios") DeviceEventEmitter.emit("onSpeechResults", { value: [text] });
   DeviceEventEmitter.emit("onSpeechPartialResults", { value: [text] });
 }
 
@@ -34,6 +35,15 @@ function emitFinalText(text: string) {
 function emitRecognizerError(code: string) {
   DeviceEventEmitter.emit("onSpeechError", { error: { code } });
 }
+
+async function emitInterruption() {
+  DeviceEventEmitter.emit("audioRecordInterruption", "AVAudioSessionInterruptionNotification");
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+beforeEach(() => {
+  jest.replaceProperty(Platform, "OS", "android");
+});
 
 describe("speech recognizer", () => {
   it.each([
@@ -48,16 +58,20 @@ describe("speech recognizer", () => {
     await expect(result).resolves.toBe(expected);
   });
 
-  it("ends an utterance 1,500 ms after its last change", async () => {
-    const { result } = await startRecognition();
+  it.each(["android", "ios"] as const)(
+    "ends an utterance 1,500 ms after its last change on %s",
+    async (platform) => {
+      jest.replaceProperty(Platform, "OS", platform);
+      const { result } = await startRecognition();
 
-    emitPartialText("forty");
-    await jest.advanceTimersByTimeAsync(1_400);
-    emitPartialText("forty seven");
-    await jest.advanceTimersByTimeAsync(1_500);
+      emitPartialText("forty");
+      await jest.advanceTimersByTimeAsync(1_400);
+      emitPartialText("forty seven");
+      await jest.advanceTimersByTimeAsync(1_500);
 
-    await expect(result).resolves.toBe("forty seven");
-  });
+      await expect(result).resolves.toBe("forty seven");
+    },
+  );
 
   it("resolves with an empty string when the recognizer reports nothing", async () => {
     const { result } = await startRecognition();
@@ -138,7 +152,25 @@ describe("microphone", () => {
     expect(onSamples).toHaveBeenCalledWith(Int16Array.of(1, -1));
   });
 
-  it("rejects when recording is interrupted", async () => {
+  it("delivers samples again after an interruption", async () => {
+    const { onSamples } = await startCapture();
+    RNAudioRecord.start.mockImplementation(async () => DeviceEventEmitter.emit("data", "AQA="));
+
+    await emitInterruption();
+
+    expect(onSamples).toHaveBeenCalledWith(Int16Array.of(1));
+  });
+
+  it("rejects when the audio session stays interrupted", async () => {
+    const { result } = await startCapture();
+    WakelineDevice.acquireAudioSession.mockRejectedValue(new Error("Session activation failed"));
+
+    void emitInterruption();
+
+    await expect(result).rejects.toThrow("Session activation failed");
+  });
+
+  it("rejects when recording fails", async () => {
     const { result } = await startCapture();
 
     DeviceEventEmitter.emit("audioRecordError", "AudioRecord.read returned -6");
