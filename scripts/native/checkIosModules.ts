@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { codegenConfig } from "../../package.json";
-import { SOURCE_DIRECTORY } from "./checkIosPaths";
+import { SOURCE_DIRECTORY } from "./iosPaths";
 import { listFiles } from "./listFiles";
 
 const MODULE_DIRECTORY = join(SOURCE_DIRECTORY, "Modules");

@@ -4,7 +4,7 @@ import { join, resolve } from "node:path";
 
 import { z } from "zod";
 
-import { FONT_DIRECTORY, IOS_DIRECTORY, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { FONT_DIRECTORY, IOS_DIRECTORY, SOURCE_DIRECTORY } from "./iosPaths";
 import { listFiles } from "./listFiles";
 
 const PROJECT_PATH = join(IOS_DIRECTORY, "Wakeline.xcodeproj", "project.pbxproj");

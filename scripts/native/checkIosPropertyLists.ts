@@ -4,7 +4,7 @@ import { basename, join } from "node:path";
 import plist from "plist";
 import { z } from "zod";
 
-import { FONT_DIRECTORY, SOURCE_DIRECTORY } from "./checkIosPaths";
+import { FONT_DIRECTORY, SOURCE_DIRECTORY } from "./iosPaths";
 import { listFiles } from "./listFiles";
 
 const INFO_PATH = join(SOURCE_DIRECTORY, "Info.plist");

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import swift from "@ast-grep/lang-swift";
 import { parse, registerDynamicLanguage, type SgNode } from "@ast-grep/napi";
 
-import { SOURCE_DIRECTORY } from "./checkIosPaths";
+import { SOURCE_DIRECTORY } from "./iosPaths";
 import { listFiles } from "./listFiles";
 
 registerDynamicLanguage({ swift });
