@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { StatusBar } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
+import { isBedsideClockOpenAtom } from "../atoms/tools";
 import { IsCoveredContext } from "../hooks/useIsScreenVisible";
 import { useServices } from "../hooks/useServices";
 import { RootStack } from "../navigation/RootStack";
@@ -28,7 +29,8 @@ export function AppRoot(): ReactNode {
   const { display } = useServices();
   const overlay = useAtomValue(visibleOverlayAtom);
   const isCovered = overlay !== undefined;
-  const isDark = useTheme().dark || isCovered;
+  const isBedsideClockOpen = useAtomValue(isBedsideClockOpenAtom);
+  const isDark = useTheme().dark || isCovered || isBedsideClockOpen;
 
   // A launch into a ring skips the navigator. Once mounted it stays, so a ring loses no form.
   const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TextField } from "../../../components/TextField";
+import { MAX_LABEL_LENGTH } from "../../../models/primitives";
+
+interface LabelFieldProps {
+  value: string;
+  onChange: (label: string) => void;
+}
+
+export function LabelField({ value, onChange }: LabelFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t("common.label")}
+      value={value}
+      lengthLimit={MAX_LABEL_LENGTH}
+      returnKeyType="done"
+      onChangeText={onChange}
+    />
+  );
+}
