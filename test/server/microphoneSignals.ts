@@ -1,7 +1,7 @@
 import { createSeededRandom } from "@wakeline/common/challenge/random";
 import { CALL_INPUT_SAMPLE_RATE_HZ } from "@wakeline/common/protocol/limits";
 
-export const SAMPLES_PER_MS = CALL_INPUT_SAMPLE_RATE_HZ / 1_000;
+import { SAMPLES_PER_MS } from "../../server/src/call/createReplyRecorder";
 
 const VOICE_PITCH_HZ = 220;
 const FADE_OUT_MS = 10;

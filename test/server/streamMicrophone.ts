@@ -1,5 +1,6 @@
 import { sleepUntil } from "../../dev/backend/sleepUntil";
-import { createRoomNoise, SAMPLES_PER_MS } from "./microphoneSignals";
+import { SAMPLES_PER_MS } from "../../server/src/call/createReplyRecorder";
+import { createRoomNoise } from "./microphoneSignals";
 import type { TestCall } from "./openTestCall";
 
 const FRAME_MS = 20;

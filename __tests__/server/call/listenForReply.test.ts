@@ -1,13 +1,10 @@
 import { submitUtterance } from "@wakeline/common/challenge/submitUtterance";
 
 import { createVoiceActivityDetector } from "../../../server/src/audio/createVoiceActivityDetector";
+import { SAMPLES_PER_MS } from "../../../server/src/call/createReplyRecorder";
 import { listenForReply } from "../../../server/src/call/listenForReply";
 import { buildProgress } from "../../../test/server/callRequests";
-import {
-  createRoomNoise,
-  createVoiceSignal,
-  SAMPLES_PER_MS,
-} from "../../../test/server/microphoneSignals";
+import { createRoomNoise, createVoiceSignal } from "../../../test/server/microphoneSignals";
 
 const FRAME_MS = 10;
 
@@ -64,7 +61,7 @@ it.each([
   ["let me sleep", 1_200],
 ])("ends the reply %j after exactly %i ms of silence", async (transcript, silenceMs) => {
   const { outcomes, streamSpeech, streamSilence } = startListening([transcript]);
-  await streamSpeech(300);
+  await streamSpeech(500);
 
   await streamSilence(silenceMs - FRAME_MS);
   expect(outcomes).toEqual([]);
@@ -76,9 +73,9 @@ it.each([
 it("joins an answer across a pause of one second", async () => {
   const { outcomes, streamSpeech, streamSilence } = startListening(["forty", "forty seven"]);
 
-  await streamSpeech(300);
+  await streamSpeech(500);
   await streamSilence(1_000);
-  await streamSpeech(300);
+  await streamSpeech(500);
   await streamSilence(250);
 
   expect(outcomes).toEqual(["forty seven"]);
@@ -87,7 +84,7 @@ it("joins an answer across a pause of one second", async () => {
 it("discards a correct transcript when the sleeper has spoken again since", async () => {
   const { outcomes, streamSpeech, streamSilence } = startListening(["47", "47, no, 48"], 500);
 
-  await streamSpeech(300);
+  await streamSpeech(500);
   await streamSilence(200);
   await streamSpeech(100);
   await streamSilence(1_200);
@@ -108,12 +105,30 @@ it("transcribes the speech with 300 ms before it and 150 ms after it", async () 
 it("keeps listening after a phrase that the transcriber invented for a snore", async () => {
   const { outcomes, streamSpeech, streamSilence } = startListening(["Thanks for watching!", "47"]);
 
-  await streamSpeech(300);
+  await streamSpeech(500);
   await streamSilence(1_500);
-  await streamSpeech(300);
+  await streamSpeech(500);
   await streamSilence(250);
 
   expect(outcomes).toEqual(["47"]);
+});
+
+it("does not transcribe the echo of the caller's last syllable", async () => {
+  const { transcribedDurationsMs, streamSpeech, streamSilence } = startListening(["teen"]);
+
+  await streamSpeech(200);
+  await streamSilence(1_500);
+
+  expect(transcribedDurationsMs).toEqual([]);
+});
+
+it("keeps the start of a reply that follows the question at once", async () => {
+  const { transcribedDurationsMs, streamSpeech, streamSilence } = startListening(["47"]);
+
+  await streamSpeech(600);
+  await streamSilence(250);
+
+  expect(transcribedDurationsMs[0]).toBeCloseTo(750, -2);
 });
 
 it("reports no input after 7 s without speech", async () => {
@@ -126,7 +141,7 @@ it("reports no input after 7 s without speech", async () => {
 
 it("does not cut off a reply that starts just before 7 s", async () => {
   const { outcomes, streamSpeech, streamSilence } = startListening(["47"]);
-  await jest.advanceTimersByTimeAsync(6_900);
+  await streamSilence(6_900);
 
   await streamSpeech(500);
   await streamSilence(250);
@@ -136,7 +151,7 @@ it("does not cut off a reply that starts just before 7 s", async () => {
 
 it("ends a reply whose audio stops arriving", async () => {
   const { outcomes, streamSpeech } = startListening(["fifty-two"]);
-  await streamSpeech(300);
+  await streamSpeech(500);
 
   await jest.advanceTimersByTimeAsync(2_100);
 

@@ -25,7 +25,7 @@ async function startCall(options?: CallRequestOptions) {
 
   function speakReply(transcript: string) {
     server.ai.transcribeWav = () => transcript;
-    call.sendAudio(createVoiceSignal(200));
+    call.sendAudio(createVoiceSignal(500));
     call.sendAudio(createRoomNoise(1_300));
   }
 
@@ -134,7 +134,7 @@ it("transcribes no audio that arrives before playback has finished", async () =>
   const { socket, waitForEvent } = await openRawSocket(server.url, sessionToken);
   await waitForEvent("turnEnd");
 
-  socket.send(createVoiceSignal(200));
+  socket.send(createVoiceSignal(500));
   socket.send(createRoomNoise(1_000));
   await waitForEvent("heartbeat");
   await waitForEvent("heartbeat");

@@ -1,6 +1,6 @@
 import { CALL_INPUT_SAMPLE_RATE_HZ } from "@wakeline/common/protocol/limits";
 
-const SAMPLES_PER_MS = CALL_INPUT_SAMPLE_RATE_HZ / 1_000;
+export const SAMPLES_PER_MS = CALL_INPUT_SAMPLE_RATE_HZ / 1_000;
 /** The audio kept from before the first speech, which holds a quiet first consonant. */
 const PRE_ROLL_MS = 300;
 const MAX_REPLY_MS = 15_000;

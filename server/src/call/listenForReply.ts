@@ -1,7 +1,7 @@
 import type { ReplyCue } from "@wakeline/common/challenge/classifyReply";
 
 import type { VoiceActivityDetector } from "../audio/createVoiceActivityDetector";
-import { createReplyRecorder } from "./createReplyRecorder";
+import { createReplyRecorder, SAMPLES_PER_MS } from "./createReplyRecorder";
 
 /** The silence that ends a correct answer. */
 const CORRECT_REPLY_SILENCE_MS = 250;
@@ -13,6 +13,8 @@ const EARLY_TRANSCRIPTION_SILENCE_MS = 150;
 const MAX_EARLY_TRANSCRIPTION_COUNT = 16;
 /** Ends a reply whose audio stops arriving, as when the app releases the microphone. */
 const AUDIO_GAP_TIMEOUT_MS = 2_000;
+/** Input latency and reverberation put the caller's last syllable into the first audio. */
+const ECHO_TAIL_MS = 300;
 
 interface ListenOptions {
   detector: VoiceActivityDetector;
@@ -41,6 +43,7 @@ export function listenForReply(options: ListenOptions): ReplyListener {
   let recorder = createReplyRecorder();
   let transcription: Transcription | null = null;
   let transcriptionCount = 0;
+  let receivedMs = 0;
   let hasAudioStopped = false;
   let isPromptDue = false;
 
@@ -111,7 +114,8 @@ export function listenForReply(options: ListenOptions): ReplyListener {
       hasAudioStopped = false;
       audioGapTimer.refresh();
 
-      const isSpeech = detector.pushSamples(samples);
+      receivedMs += samples.length / SAMPLES_PER_MS;
+      const isSpeech = detector.pushSamples(samples) && receivedMs > ECHO_TAIL_MS;
       recorder.appendSamples(samples, { isSpeech });
       if (isSpeech) discardTranscription();
       evaluateReply();
