@@ -1,5 +1,3 @@
-import { MAX_UTTERANCE_LENGTH } from "../challenge/limits";
-
 export const TRIAL_DAY_COUNT = 7;
 export const TRIAL_DURATION_MS = TRIAL_DAY_COUNT * 86_400_000;
 
@@ -19,4 +17,3 @@ export const CALL_INPUT_SAMPLE_RATE_HZ = 16_000;
 export const MAX_FRAME_BYTES = 32_000;
 
 export const MAX_FIRST_NAME_LENGTH = 40;
-export const MAX_TYPED_ANSWER_LENGTH = MAX_UTTERANCE_LENGTH;

@@ -21,8 +21,8 @@
 import { z } from "zod";
 
 import { gradeSchema } from "../challenge/Challenge";
+import { MAX_UTTERANCE_LENGTH } from "../challenge/limits";
 import { testProgressSchema } from "../challenge/TestProgress";
-import { MAX_TYPED_ANSWER_LENGTH } from "./limits";
 import { refusalSchema } from "./refusals";
 
 const turnIndexSchema = z.int().nonnegative();
@@ -42,7 +42,7 @@ const endReasonSchema = z.enum([
 
 const clientMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("authenticate"), sessionToken: z.string() }),
-  z.object({ type: z.literal("typedAnswer"), text: z.string().max(MAX_TYPED_ANSWER_LENGTH) }),
+  z.object({ type: z.literal("typedAnswer"), text: z.string().max(MAX_UTTERANCE_LENGTH) }),
   z.object({ type: z.literal("interrupt"), turnIndex: turnIndexSchema }),
   z.object({ type: z.literal("playbackFinished"), turnIndex: turnIndexSchema }),
   /** Sent periodically, so that a sleeper who only types is not idle. */

@@ -1,9 +1,6 @@
 import { BYTES_PER_SAMPLE, encodePcm } from "@wakeline/common/audio/pcm";
-import {
-  KEEP_ALIVE_INTERVAL_MS,
-  MAX_FRAME_BYTES,
-  MAX_TYPED_ANSWER_LENGTH,
-} from "@wakeline/common/protocol/limits";
+import { MAX_UTTERANCE_LENGTH } from "@wakeline/common/challenge/limits";
+import { KEEP_ALIVE_INTERVAL_MS, MAX_FRAME_BYTES } from "@wakeline/common/protocol/limits";
 import { parseServerMessage, type ServerMessage } from "@wakeline/common/protocol/messages";
 
 import type { Socket } from "../platform/Backend";
@@ -94,7 +91,7 @@ export function createOpenCall(
     },
     sendTypedAnswer(text) {
       takeTurn("interrupt");
-      sendMessage(socket, { type: "typedAnswer", text: text.slice(0, MAX_TYPED_ANSWER_LENGTH) });
+      sendMessage(socket, { type: "typedAnswer", text: text.slice(0, MAX_UTTERANCE_LENGTH) });
     },
     interruptCaller: () => takeTurn("interrupt"),
     reportPlaybackFinished() {
