@@ -53,6 +53,7 @@
             </intent-filter>
         </activity>
 
+        <!-- A notification opens an activity without an unlock only if the manifest declares showWhenLocked. -->
         <activity
             android:name=".ring.SumActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
@@ -61,6 +62,7 @@
             android:exported="false"
             android:launchMode="singleInstance"
             android:screenOrientation="portrait"
+            android:showWhenLocked="true"
             android:taskAffinity=""
             android:theme="@style/SumTheme" />
 

@@ -19,59 +19,71 @@
             style="@style/SumText"
             android:textSize="24sp" />
 
-        <TextView
-            android:id="@+id/sum_prompt"
-            style="@style/SumText"
-            android:textSize="18sp" />
-
-        <TextView
-            android:id="@+id/sum_expression"
-            style="@style/SumText.Number" />
-
-        <TextView
-            android:id="@+id/sum_answer"
-            style="@style/SumText.Number"
-            android:hint="\?"
-            android:textColor="@color/sum_primary"
-            android:textColorHint="@color/sum_primary" />
-
-        <TextView
-            android:id="@+id/sum_error"
-            style="@style/SumText"
-            android:accessibilityLiveRegion="assertive"
-            android:textColor="@color/sum_error"
-            android:textSize="18sp" />
-
-        <!-- SumActivity labels the two icon keys, in the app's language. -->
-        <GridLayout
-            android:id="@+id/sum_pad"
+        <LinearLayout
+            android:id="@+id/sum_challenge"
             android:layout_width="match_parent"
             android:layout_height="wrap_content"
-            android:columnCount="3"
-            android:layoutDirection="ltr">
+            android:orientation="vertical">
 
-            <Button style="@style/SumKey.Digit" android:text="1" />
-            <Button style="@style/SumKey.Digit" android:text="2" />
-            <Button style="@style/SumKey.Digit" android:text="3" />
-            <Button style="@style/SumKey.Digit" android:text="4" />
-            <Button style="@style/SumKey.Digit" android:text="5" />
-            <Button style="@style/SumKey.Digit" android:text="6" />
-            <Button style="@style/SumKey.Digit" android:text="7" />
-            <Button style="@style/SumKey.Digit" android:text="8" />
-            <Button style="@style/SumKey.Digit" android:text="9" />
+            <TextView
+                android:id="@+id/sum_prompt"
+                style="@style/SumText"
+                android:textSize="18sp" />
 
-            <ImageButton
-                android:id="@+id/sum_delete"
-                style="@style/SumKey"
-                android:src="@drawable/ic_sum_delete" />
+            <TextView
+                android:id="@+id/sum_expression"
+                style="@style/SumText.Number" />
 
-            <Button style="@style/SumKey.Digit" android:text="0" />
+            <TextView
+                android:id="@+id/sum_answer"
+                style="@style/SumText.Number"
+                android:hint="\?"
+                android:textColor="@color/sum_primary"
+                android:textColorHint="@color/sum_primary" />
 
-            <ImageButton
-                android:id="@+id/sum_submit"
-                style="@style/SumKey"
-                android:backgroundTint="@color/sum_primary"
-                android:src="@drawable/ic_sum_submit" />
-        </GridLayout>
+            <TextView
+                android:id="@+id/sum_error"
+                style="@style/SumText"
+                android:accessibilityLiveRegion="assertive"
+                android:textColor="@color/sum_error"
+                android:textSize="18sp" />
+
+            <!-- SumActivity labels the two icon keys, in the app's language. -->
+            <GridLayout
+                android:id="@+id/sum_pad"
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content"
+                android:columnCount="3"
+                android:layoutDirection="ltr">
+
+                <Button style="@style/SumKey.Text" android:text="1" />
+                <Button style="@style/SumKey.Text" android:text="2" />
+                <Button style="@style/SumKey.Text" android:text="3" />
+                <Button style="@style/SumKey.Text" android:text="4" />
+                <Button style="@style/SumKey.Text" android:text="5" />
+                <Button style="@style/SumKey.Text" android:text="6" />
+                <Button style="@style/SumKey.Text" android:text="7" />
+                <Button style="@style/SumKey.Text" android:text="8" />
+                <Button style="@style/SumKey.Text" android:text="9" />
+
+                <ImageButton
+                    android:id="@+id/sum_delete"
+                    style="@style/SumKey"
+                    android:src="@drawable/ic_sum_delete" />
+
+                <Button style="@style/SumKey.Text" android:text="0" />
+
+                <ImageButton
+                    android:id="@+id/sum_submit"
+                    style="@style/SumKey"
+                    android:backgroundTint="@color/sum_primary"
+                    android:src="@drawable/ic_sum_submit" />
+            </GridLayout>
+        </LinearLayout>
+
+        <Button
+            android:id="@+id/sum_stop"
+            style="@style/SumKey.Text"
+            android:layout_width="match_parent" />
     </LinearLayout>
 </ScrollView>

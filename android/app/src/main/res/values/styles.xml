@@ -41,7 +41,8 @@
         <item name="android:stateListAnimator">@null</item>
     </style>
 
-    <style name="SumKey.Digit">
+    <style name="SumKey.Text">
+        <item name="android:textAllCaps">false</item>
         <item name="android:textColor">@color/sum_text</item>
         <item name="android:textSize">28sp</item>
     </style>
