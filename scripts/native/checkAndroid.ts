@@ -2,10 +2,16 @@ import { readFileSync } from "node:fs";
 import { basename, dirname, join, parse } from "node:path";
 
 import { checkTurboModule } from "./checkAndroidModules";
-import { checkImports, checkManifestComponents, checkResources } from "./checkAndroidReferences";
+import {
+  checkImports,
+  checkManifestComponents,
+  checkResources,
+  checkSoundNames,
+} from "./checkAndroidReferences";
 import { listFiles } from "./listFiles";
 
 const MAIN_DIRECTORY = "android/app/src/main";
+const SOUND_DIRECTORY = "assets/sounds";
 
 function readFiles(directory: string, suffix: string): string[] {
   return listFiles(directory, suffix).map((path) => readFileSync(path, "utf8"));
@@ -22,6 +28,7 @@ export function checkAndroid(codegenDirectory: string): string[] {
   const xmlSources = readFiles(MAIN_DIRECTORY, ".xml");
   const manifest = readFileSync(join(MAIN_DIRECTORY, "AndroidManifest.xml"), "utf8");
   const resourceNames = listFiles(join(MAIN_DIRECTORY, "res")).map(getResourceName);
+  const soundNames = listFiles(SOUND_DIRECTORY, ".mp3").map((path) => parse(path).name);
   const specSources = readFiles(codegenDirectory, "Spec.java").filter((source) =>
     source.includes("class NativeWakeline"),
   );
@@ -32,5 +39,6 @@ export function checkAndroid(codegenDirectory: string): string[] {
     ...checkManifestComponents(manifest, kotlinSources),
     ...checkImports(kotlinSources),
     ...checkResources([...kotlinSources, ...xmlSources], resourceNames),
+    ...checkSoundNames(kotlinSources, soundNames),
   ];
 }

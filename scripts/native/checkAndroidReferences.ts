@@ -48,3 +48,11 @@ export function checkResources(sources: string[], fileResourceNames: string[]): 
     .filter((name) => !definedNames.has(name))
     .map((name) => `The Android resource ${name} is not defined`);
 }
+
+/** Kotlin looks sounds up by name, so even the Gradle build does not detect a missing one. */
+export function checkSoundNames(kotlinSources: string[], soundNames: string[]): string[] {
+  const usedNames = kotlinSources.join("\n").match(/(?<=SOUND_NAME = ")\w+/g) ?? [];
+  return usedNames
+    .filter((name) => !soundNames.includes(name))
+    .map((name) => `The sound ${name} has no MP3 file`);
+}
