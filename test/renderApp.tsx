@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { createApp } from "../src/app/createApp";
+import { clearTimersKeepingTime } from "./clearTimersKeepingTime";
 import { createFakePhone, type FakePhone, type PhoneOptions } from "./createFakePhone";
 
 const ONBOARDING_STEP_COUNT = 5;
@@ -53,7 +54,7 @@ export async function renderApp({ configurePhone, ...phoneOptions }: RenderOptio
     return () => {
       unmount();
       runtime.stop();
-      jest.clearAllTimers();
+      clearTimersKeepingTime();
     };
   }
 

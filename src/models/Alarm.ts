@@ -3,6 +3,7 @@ import { DIFFICULTIES, TEST_TYPES } from "@wakeline/common/challenge/testTypes";
 import { z } from "zod";
 
 import { SCENE_IDS } from "./artIds";
+import { lastRingSchema } from "./LastRing";
 import { labelSchema, localDateSchema, timeOfDaySchema, weekdaysSchema } from "./primitives";
 import { QUIET_TONE_IDS } from "./tones";
 
@@ -46,8 +47,7 @@ export const alarmSchema = alarmTemplateSchema.extend({
   /** The date of a one-time alarm, stored when it is switched on. Null for a repeating alarm. */
   date: localDateSchema.nullable(),
   skippedDate: localDateSchema.nullable(),
-  /** An occurrence rings once, even if travel or a new Fajr time moves it into the future again. */
-  lastFiredOccurrenceId: z.string().nullable(),
+  lastRing: lastRingSchema.nullable(),
 });
 
 export type QuietTone = z.infer<typeof quietToneSchema>;
@@ -94,6 +94,6 @@ export function createDefaultAlarm(id: string): Alarm {
     enabled: true,
     date: null,
     skippedDate: null,
-    lastFiredOccurrenceId: null,
+    lastRing: null,
   };
 }

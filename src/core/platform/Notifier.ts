@@ -35,7 +35,10 @@ export interface InstantOccurrence {
   monotonicDeadline?: { bootId: string; monotonicMs: number };
 }
 
-/** An occurrence id is unique across all alarms, and fires at most once. */
+/**
+ * An occurrence id is unique across all alarms. It fires once, unless the clock is afterward set
+ * back to more than a minute before it.
+ */
 export type Occurrence = LocalOccurrence | InstantOccurrence;
 
 /** Every text that native code shows, already localized. */

@@ -11,7 +11,7 @@ export interface FiredOccurrence {
   dueAtMs: number;
   /** Monotonic time spent ringing, leased or not. Excludes time during which the phone was off. */
   ringingMs: number;
-  /** `passed`: solved on the native sum screen. `missed`: the phone was off for 60 min or more. */
+  /** `passed`: solved on the native sum screen. `missed`: first seen 60 min or more late. */
   status: "ringing" | "passed" | "missed";
 }
 
@@ -26,7 +26,8 @@ export interface Ringer {
   addFiredListener(listener: () => void): Unsubscribe;
   /**
    * Pauses the native tone and vibration for `LEASE_DURATION_MS`. Resolves false if refused: the
-   * app is not visible, has lost audio focus or, on iOS, is not audible on the speaker.
+   * app is not visible, has lost audio focus or, on iOS, is not audible on the speaker. After a
+   * refusal on iOS the app's own tone still pauses, and system alerts continue.
    */
   renewLease(occurrenceId: string): Promise<boolean>;
   /** Ends the lease, so that the native tone resumes immediately. */

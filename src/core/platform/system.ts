@@ -21,7 +21,10 @@ export type LayoutDirection = "ltr" | "rtl";
 
 export interface Display {
   setKeepAwake(isEnabled: boolean): void;
-  /** Android enables this by itself when a ring opens the app; the app disables it afterward. */
+  /**
+   * Android enables this by itself when a ring opens the app, and takes `true` as the signal that
+   * a ring screen has rendered. Without it, the native sum screen replaces the app after 15 s.
+   */
   setShowOverLockScreen(isEnabled: boolean): void;
   setLandscapeAllowed(isAllowed: boolean): void;
   /** Makes the navigation bar's icons readable on a background of the given scheme. */

@@ -4,6 +4,7 @@ import type { Occurrence } from "../platform/Notifier";
 import { computePrayerTimes } from "../prayer/computePrayerTimes";
 import { MINUTE_MS } from "../time/units";
 import { toEpochMs } from "../time/zonedTime";
+import { getRungOccurrenceId } from "./getRungOccurrenceId";
 import { listMatchingDates, listUpcomingDates, type PlanningWindow } from "./planningWindow";
 import { createLocalOccurrence, createScheduledAlarmId } from "./scheduleIds";
 
@@ -50,7 +51,8 @@ export function listCandidateOccurrences(alarm: Alarm, calendar: AlarmCalendar):
   const candidates = alarm.isFajr
     ? listFajrOccurrences(alarm, calendar)
     : listFixedTimeOccurrences(alarm, calendar);
-  return candidates.filter(({ occurrence }) => occurrence.id !== alarm.lastFiredOccurrenceId);
+  const rungId = getRungOccurrenceId(alarm.lastRing, calendar.window.nowMs);
+  return candidates[0]?.occurrence.id === rungId ? candidates.slice(1) : candidates;
 }
 
 export function isRingingOnDate(alarm: Alarm, date: string): boolean {

@@ -52,3 +52,20 @@ it("escalates a quiet alarm through three tones to the maximum at 300 s", () => 
     { startMs: 300_000, loudness: "maximum", soundName: "tone_classic" },
   ]);
 });
+
+it.each([
+  [
+    "omits an occurrence that rang before the phone moved west",
+    "2027-01-11T20:00Z",
+    "2027-01-13T07:00",
+  ],
+  [
+    "plans an occurrence again that rang while the clock was ahead",
+    "2027-01-12T07:00Z",
+    "2027-01-12T07:00",
+  ],
+])("%s", (_, rungAt, localDateTime) => {
+  const lastRing = { occurrenceId: "alarm:alarm-1@2027-01-12T07:00", dueAtMs: Date.parse(rungAt) };
+
+  expect(planAlarm({ lastRing })?.occurrences[0]).toMatchObject({ localDateTime });
+});

@@ -15,6 +15,7 @@ import {
 } from "../../../../src/features/alarms/services/alarmActions";
 import type { Alarm } from "../../../../src/models/Alarm";
 import { buildAlarm } from "../../../../test/builders/buildAlarm";
+import { clearTimersKeepingTime } from "../../../../test/clearTimersKeepingTime";
 import { createFakePhone, type FakePhone } from "../../../../test/createFakePhone";
 
 const START_DATE = "2027-03-26";
@@ -88,7 +89,7 @@ async function launchProcess(phone: FakePhone) {
 
   function restartProcess() {
     runtime.stop();
-    jest.clearAllTimers();
+    clearTimersKeepingTime();
     return launchProcess(phone);
   }
   return { services, restartProcess };

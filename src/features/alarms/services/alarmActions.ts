@@ -24,10 +24,7 @@ export function saveAlarm(services: Services, edited: Alarm): Promise<void> {
   return alarmListAtom.update(services, (alarms) => {
     // The stored alarm may have rung while the editor was open.
     const stored = alarms.find(({ id }) => id === edited.id) ?? edited;
-    const armed = armAlarm(
-      { ...edited, lastFiredOccurrenceId: stored.lastFiredOccurrenceId },
-      getCurrentCalendar(services),
-    );
+    const armed = armAlarm({ ...edited, lastRing: stored.lastRing }, getCurrentCalendar(services));
     const keepsSkip = stored.enabled && hasSameRepeatRule(stored, edited);
     return upsertRecord(alarms, { ...armed, skippedDate: keepsSkip ? stored.skippedDate : null });
   });

@@ -8,9 +8,10 @@ import type { Alarm } from "../../../models/Alarm";
 function recordLastOccurrence(alarm: Alarm, occurrences: FiredOccurrence[]): Alarm {
   const last = occurrences
     .filter(({ scheduledAlarmId }) => parseRecordId("alarm", scheduledAlarmId) === alarm.id)
+    .filter(({ status }) => status !== "missed")
     .at(-1);
-  if (last === undefined || last.id === alarm.lastFiredOccurrenceId) return alarm;
-  return { ...alarm, lastFiredOccurrenceId: last.id };
+  if (last === undefined || last.dueAtMs === alarm.lastRing?.dueAtMs) return alarm;
+  return { ...alarm, lastRing: { occurrenceId: last.id, dueAtMs: last.dueAtMs } };
 }
 
 /** Records each alarm's last fired occurrence, and publishes the missed ones for Home. */
