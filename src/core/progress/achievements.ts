@@ -31,6 +31,10 @@ export function getNewUnlocks(progress: Progress): Unlocks {
   };
 }
 
+export function hasUnlocks({ rewards, badgeIds, clockTier }: Unlocks): boolean {
+  return rewards.length > 0 || badgeIds.length > 0 || clockTier !== null;
+}
+
 export function acknowledgeUnlocks(progress: Progress): Progress {
   return { ...progress, acknowledged: getAchievements(progress) };
 }

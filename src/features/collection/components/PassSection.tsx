@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { levelAtom } from "../../../atoms/progress";
-import { Row } from "../../../components/layout";
+import { CenteredColumn, Row } from "../../../components/layout";
 import { ListRow } from "../../../components/ListRow";
 import { Section } from "../../../components/Section";
 import { REWARDS } from "../../../core/progress/rewards";
@@ -19,12 +19,6 @@ const SHOWN_REWARD_COUNT = 4;
 
 const Strip = styled(Row)`
   padding: ${spacing.md}px ${spacing.sm}px ${spacing.xs}px;
-`;
-
-const Step = styled(RewardButton)`
-  flex: 1;
-  align-items: center;
-  gap: ${spacing.sm}px;
 `;
 
 /** The rewards of the current level and of the next few. */
@@ -41,10 +35,12 @@ export function PassSection(): ReactNode {
     <Section title={t("collection.pass")}>
       <Strip>
         {shownRewards.map((reward) => (
-          <Step key={reward.id} reward={reward}>
-            <RewardThumbnail reward={reward} />
-            <LevelMarker level={reward.level} direction="row" />
-          </Step>
+          <RewardButton key={reward.id} reward={reward}>
+            <CenteredColumn $gap="sm">
+              <RewardThumbnail reward={reward} />
+              <LevelMarker level={reward.level} direction="row" />
+            </CenteredColumn>
+          </RewardButton>
         ))}
       </Strip>
       <ListRow

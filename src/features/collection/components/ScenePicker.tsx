@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import styled from "styled-components/native";
 
 import { AppText } from "../../../components/AppText";
@@ -14,6 +15,8 @@ import { useRewardAccess } from "../hooks/useRewardAccess";
 import { describeLock, getItemName } from "../services/rewardTexts";
 import { LockMark } from "./rewards/LockMark";
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
 export interface SceneSelectionProps {
   value: SceneId;
   onChange: (sceneId: SceneId) => void;
@@ -25,8 +28,8 @@ const Grid = styled.View`
   row-gap: ${spacing.md}px;
 `;
 
-const Tile = styled(Touchable)<{ $isSelected: boolean }>`
-  width: 48.2%;
+const Tile = styled(Touchable)<{ $isSelected: boolean; $isFullWidth: boolean }>`
+  width: ${({ $isFullWidth }) => ($isFullWidth ? 100 : 48.2)}%;
   padding: 2px;
   border: 2px solid
     ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.card)};
@@ -51,6 +54,7 @@ function SceneTile({
 }: SceneSelectionProps & { sceneId: SceneId }): ReactNode {
   const { t } = useTranslation();
   const lock = findLock(sceneId, useRewardAccess());
+  const { fontScale } = useWindowDimensions();
   const isSelected = sceneId === value;
 
   // `disabled` would dim the tile, and with it the text that explains the lock.
@@ -60,6 +64,7 @@ function SceneTile({
       aria-checked={isSelected}
       aria-disabled={lock !== null}
       $isSelected={isSelected}
+      $isFullWidth={fontScale > MAX_TWO_COLUMN_FONT_SCALE}
       onPress={lock ? undefined : () => onChange(sceneId)}
     >
       <Thumbnail>

@@ -1,7 +1,6 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import styled from "styled-components/native";
 
 import { hasMorningSaveFailedAtom, progressAtom } from "../../../atoms/progress";
@@ -9,19 +8,18 @@ import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Notice } from "../../../components/Notice";
 import { SafeAreaFrame } from "../../../components/SafeAreaFrame";
-import { acknowledgeUnlocks, getNewUnlocks } from "../../../core/progress/achievements";
+import { acknowledgeUnlocks, getNewUnlocks, hasUnlocks } from "../../../core/progress/achievements";
 import { useRunAction } from "../../../hooks/useRunAction";
 import type { SceneId } from "../../../models/artIds";
 import { spacing } from "../../../theme/tokens";
 import { CallBackdrop } from "../components/CallBackdrop";
 import { LevelPanel } from "../components/result/LevelPanel";
+import { ResultScrollView } from "../components/result/ResultScrollView";
 import { StarPlate } from "../components/result/StarPlate";
 import { StarReasons } from "../components/result/StarReasons";
 import { UnlockCards } from "../components/result/UnlockCards";
 import type { MorningOutcome } from "../services/explainStar";
 import { changeProgress } from "../services/progressQueue";
-
-const CONTENT_STYLE = { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg };
 
 interface MorningResultProps extends MorningOutcome {
   backgroundId: SceneId;
@@ -40,6 +38,7 @@ export function MorningResult({ backgroundId, onDone, ...outcome }: MorningResul
   const runAction = useRunAction();
   const progress = useAtomValue(progressAtom);
   const hasSaveFailed = useAtomValue(hasMorningSaveFailedAtom);
+  const unlocks = getNewUnlocks(progress);
   const { stars } = outcome.morning;
 
   function confirmResult(): void {
@@ -52,7 +51,7 @@ export function MorningResult({ backgroundId, onDone, ...outcome }: MorningResul
       background={<CallBackdrop backgroundId={backgroundId} />}
       footer={<AppButton size="ringing" label={t("common.done")} onPress={confirmResult} />}
     >
-      <ScrollView contentContainerStyle={CONTENT_STYLE}>
+      <ResultScrollView hasUnlocks={hasUnlocks(unlocks)}>
         <Header>
           <AppText
             role="heading"
@@ -68,8 +67,8 @@ export function MorningResult({ backgroundId, onDone, ...outcome }: MorningResul
         {hasSaveFailed && <Notice severity="error" message={t("morningResult.notSaved")} />}
         <StarReasons outcome={outcome} />
         <LevelPanel previousXp={progress.acknowledged.xp} xp={progress.xp} />
-        <UnlockCards {...getNewUnlocks(progress)} />
-      </ScrollView>
+        <UnlockCards {...unlocks} />
+      </ResultScrollView>
     </SafeAreaFrame>
   );
 }

@@ -4,6 +4,7 @@ import styled from "styled-components/native";
 
 import { AppText } from "../../../../components/AppText";
 import { Badge } from "../../../../components/art/Badge";
+import { GOLD } from "../../../../components/art/drawing/palette";
 import { TierClock } from "../../../../components/art/TierClock";
 import type { Unlocks } from "../../../../core/progress/achievements";
 import { findLock } from "../../../../core/progress/rewardAccess";
@@ -32,11 +33,12 @@ const WrappingPanel = styled(ScenePanel)`
   align-items: center;
   justify-content: flex-end;
   gap: ${spacing.md}px;
+  border: 1px solid ${GOLD.base};
 `;
 
 /** The action moves to its own line if it would leave the texts less than their basis. */
 const Texts = styled.View`
-  flex: 1 1 112px;
+  flex: 1 1 92px;
 `;
 
 function UnlockCard({ art, heading, name, note, action }: UnlockCardProps): ReactNode {

@@ -35,7 +35,7 @@ function EquipmentButton({
 
   return (
     <AppButton
-      variant={isEquipped ? "text" : "tonal"}
+      variant="tonal"
       size={size}
       label={t(isEquipped ? "rewards.unequip" : "rewards.equip")}
       onPress={toggleEquipped}

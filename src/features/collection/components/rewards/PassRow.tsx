@@ -12,10 +12,7 @@ import { RewardButton } from "./RewardButton";
 import { RewardTags } from "./RewardTags";
 import { RewardThumbnail } from "./RewardThumbnail";
 
-const RewardCard = styled(RewardButton)`
-  flex: 1;
-  flex-direction: row;
-  align-items: center;
+const RewardCard = styled(Row)`
   gap: ${spacing.md}px;
   margin: ${spacing.xs}px 0;
   padding: ${spacing.md}px;
@@ -29,16 +26,18 @@ export function PassRow({ reward }: { reward: Reward }): ReactNode {
   return (
     <Row $gap="md">
       <LevelMarker level={reward.level} direction="column" />
-      <RewardCard reward={reward}>
-        <RewardThumbnail reward={reward} />
-        <Fill>
-          <AppText variant="titleMedium">{getItemName(t, reward.id)}</AppText>
-          <AppText variant="bodySmall" color="onSurfaceVariant">
-            {t(`rewards.types.${reward.type}`)}
-          </AppText>
-          <RewardTags reward={reward} />
-        </Fill>
-      </RewardCard>
+      <RewardButton reward={reward}>
+        <RewardCard>
+          <RewardThumbnail reward={reward} />
+          <Fill>
+            <AppText variant="titleMedium">{getItemName(t, reward.id)}</AppText>
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {t(`rewards.types.${reward.type}`)}
+            </AppText>
+            <RewardTags reward={reward} />
+          </Fill>
+        </RewardCard>
+      </RewardButton>
     </Row>
   );
 }

@@ -1,5 +1,6 @@
-import { type ComponentProps, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
 
 import { Touchable } from "../../../../components/Touchable";
 import type { Reward } from "../../../../models/Reward";
@@ -7,12 +8,17 @@ import { useRewardTags } from "../../hooks/useRewardTags";
 import { getItemName } from "../../services/rewardTexts";
 import { RewardSheet } from "./RewardSheet";
 
-interface RewardButtonProps extends Pick<ComponentProps<typeof Touchable>, "children" | "style"> {
+interface RewardButtonProps {
   reward: Reward;
+  children: ReactNode;
 }
 
-/** An unstyled button that opens the preview of `reward`. */
-export function RewardButton({ reward, ...touchableProps }: RewardButtonProps): ReactNode {
+const Target = styled(Touchable)`
+  flex: 1;
+`;
+
+/** Fills the rest of a row, and opens the preview of `reward`. */
+export function RewardButton({ reward, children }: RewardButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = [
@@ -24,7 +30,9 @@ export function RewardButton({ reward, ...touchableProps }: RewardButtonProps): 
 
   return (
     <>
-      <Touchable aria-label={label} onPress={() => setIsOpen(true)} {...touchableProps} />
+      <Target aria-label={label} onPress={() => setIsOpen(true)}>
+        {children}
+      </Target>
       {isOpen && <RewardSheet reward={reward} onClose={() => setIsOpen(false)} />}
     </>
   );

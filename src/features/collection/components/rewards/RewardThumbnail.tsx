@@ -1,8 +1,5 @@
 import type { ReactNode } from "react";
-import styled from "styled-components/native";
 
-import { AnimatedBackground } from "../../../../components/art/AnimatedBackground";
-import { NAVY } from "../../../../components/art/drawing/palette";
 import { Frame } from "../../../../components/art/Frame";
 import { Piece } from "../../../../components/art/Piece";
 import { Scene } from "../../../../components/art/Scene";
@@ -11,19 +8,12 @@ import type { Reward } from "../../../../models/Reward";
 import { radius } from "../../../../theme/tokens";
 import { useRewardAccess } from "../../hooks/useRewardAccess";
 import { ArtPlate } from "../ArtPlate";
+import { BackgroundSample } from "./BackgroundSample";
 import { LockMark } from "./LockMark";
 import { TitlePennant } from "./TitlePennant";
 
 const THUMBNAIL_SIZE = 64;
 const DRAWING_SIZE = 54;
-
-/** Larger than the thumbnail, which crops it, because sprites scale with their parent's width. */
-const Sky = styled.View`
-  position: absolute;
-  width: 160px;
-  height: 96px;
-  background-color: ${NAVY.base};
-`;
 
 function RewardDrawing({ reward }: { reward: Reward }): ReactNode {
   switch (reward.type) {
@@ -36,11 +26,7 @@ function RewardDrawing({ reward }: { reward: Reward }): ReactNode {
     case "scene":
       return <Scene sceneId={reward.id} />;
     case "background":
-      return (
-        <Sky>
-          <AnimatedBackground backgroundId={reward.id} isPlaying={false} />
-        </Sky>
-      );
+      return <BackgroundSample backgroundId={reward.id} />;
   }
 }
 
