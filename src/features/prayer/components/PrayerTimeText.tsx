@@ -8,6 +8,9 @@ import { useFormatter } from "../../../hooks/useFormatter";
 import { type TextVariant, typography } from "../../../theme/typography";
 import { ESTIMATE_MARK } from "../services/prayerTexts";
 
+/** The largest scale at which a prayer's name and time fit in one row at 360 dp. */
+export const MAX_TIME_FONT_SCALE = 1.4;
+
 interface PrayerTimeTextProps {
   epochMs: number;
   timeZone: string;
@@ -39,11 +42,11 @@ export function PrayerTimeText({
   return (
     <TabularText
       aria-label={isEstimate ? `${formatTime(time)}, ${t("prayer.estimate")}` : undefined}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
       {...textProps}
     >
-      {digits}
       {isEstimate && ESTIMATE_MARK}
+      {digits}
       {period !== null && <Period>{` ${period}`}</Period>}
     </TabularText>
   );

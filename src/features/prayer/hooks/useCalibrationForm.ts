@@ -49,6 +49,14 @@ export function useCalibrationForm(config: PrayerConfig): CalibrationForm {
   const result = calibratePrayerOffsets(config, date, typedTimes);
   const fieldErrors = result.isOk ? [] : result.errors.filter((error) => error.cause !== "noTimes");
 
+  /** Calibrates one field alone, so that an incomplete time in another field does not hide it. */
+  function previewOffsetMin(name: PrayerTimeName): number {
+    const text = typedTimes[name];
+    if (!text?.trim()) return config.offsetsMin[name];
+    const preview = calibratePrayerOffsets(config, date, { [name]: text });
+    return preview.isOk ? preview.config.offsetsMin[name] : 0;
+  }
+
   function createField(name: PrayerTimeName): CalibrationField {
     const currentTime = toLocalTime(computePrayerTimes(config, date)[name], timeZone);
     const error = isSubmitted
@@ -57,7 +65,7 @@ export function useCalibrationForm(config: PrayerConfig): CalibrationForm {
     return {
       name,
       text: typedTimes[name] ?? formatter.formatTimeParts(currentTime).digits,
-      offsetMin: (result.isOk ? result.config : config).offsetsMin[name],
+      offsetMin: previewOffsetMin(name),
       errorMessage: error && describeCalibrationError(t, formatter, error),
     };
   }

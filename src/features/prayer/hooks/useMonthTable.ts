@@ -1,25 +1,33 @@
-import { parseDate } from "@internationalized/date";
 import { useMemo, useState } from "react";
 
 import { computeMonthTable, type MonthTableRow } from "../../../core/prayer/computeMonthTable";
+import { addMonths, getMonthOfDate } from "../../../core/time/calendarMonth";
 import type { PrayerConfig } from "../../../models/PrayerConfig";
 import { useLocationClock } from "./useLocationClock";
 
+/** Each month is YYYY-MM. */
 interface MonthTableState {
   today: string;
-  /** YYYY-MM */
   month: string;
+  previousMonth: string;
+  nextMonth: string;
   rows: MonthTableRow[];
-  /** The number of months from the current month to `month`. */
-  monthOffset: number;
-  setMonthOffset: (monthOffset: number) => void;
+  /** Undefined selects the current month. */
+  selectMonth: (month: string | undefined) => void;
 }
 
 export function useMonthTable(config: PrayerConfig): MonthTableState {
   const { today } = useLocationClock(config);
-  const [monthOffset, setMonthOffset] = useState(0);
-  const month = parseDate(today).add({ months: monthOffset }).toString().slice(0, 7);
+  const [selectedMonth, selectMonth] = useState<string>();
+  const month = selectedMonth ?? getMonthOfDate(today);
   const rows = useMemo(() => computeMonthTable(config, month), [config, month]);
 
-  return { today, month, rows, monthOffset, setMonthOffset };
+  return {
+    today,
+    month,
+    previousMonth: addMonths(month, -1),
+    nextMonth: addMonths(month, 1),
+    rows,
+    selectMonth,
+  };
 }

@@ -23,8 +23,8 @@ const Illustration = styled.View`
 `;
 
 const Content = styled(Column)`
-  gap: ${spacing.md}px;
-  padding: ${spacing.xl}px ${spacing.lg}px;
+  gap: ${spacing.lg}px;
+  padding: ${spacing.xxl}px ${spacing.lg}px;
 `;
 
 export function PrayerSetupScreen(): ReactNode {

@@ -9,6 +9,7 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import type { PrayerConfig } from "../../../models/PrayerConfig";
 import { ClockDifferenceNotice } from "../components/today/ClockDifferenceNotice";
 import { FastTimes } from "../components/today/FastTimes";
+import { LocationButton } from "../components/today/LocationButton";
 import { NextPrayerCard } from "../components/today/NextPrayerCard";
 import { PrayerLinks } from "../components/today/PrayerLinks";
 import { TahajjudCard } from "../components/today/TahajjudCard";
@@ -24,11 +25,14 @@ export function PrayerTodayScreen({ config }: { config: PrayerConfig }): ReactNo
     <Screen
       title={t("tabs.Prayer")}
       actions={
-        <IconAction
-          icon="tune-variant"
-          label={t("prayerSettings.title")}
-          onPress={() => navigation.navigate("PrayerSettings")}
-        />
+        <>
+          <LocationButton location={config.location} />
+          <IconAction
+            icon="tune-variant"
+            label={t("prayerSettings.title")}
+            onPress={() => navigation.navigate("PrayerSettings")}
+          />
+        </>
       }
     >
       <ScrollContent>

@@ -12,10 +12,7 @@ import {
 } from "../../../models/PrayerConfig";
 import { listAdjustedTimeNames } from "./listAdjustedTimeNames";
 
-export const ESTIMATE_MARK = "*";
-
-const LEFT_TO_RIGHT_ISOLATE = "\u2066";
-const POP_ISOLATE = "\u2069";
+export const ESTIMATE_MARK = "~";
 
 const HIJRI_MONTH_IDS = [
   "muharram",
@@ -55,14 +52,18 @@ export function formatOffset(t: TFunction, offset: number, unit: "minutes" | "da
   return `${offset < 0 ? "−" : "+"}${t(`time.${unit}`, { value: Math.abs(offset) })}`;
 }
 
+/** The left-to-right isolate keeps the minus and degree signs in position in right-to-left text. */
+function formatDegrees(degrees: number): string {
+  return `\u2066${degrees.toFixed(2)}°\u2069`;
+}
+
 /** Returns the city's name, or else the coordinates. */
 export function getLocationName(
   { localizeDigits }: Formatter,
   { name, lat, lng }: PrayerLocation,
 ): string {
   if (name !== undefined) return name;
-  const coordinates = localizeDigits(`${lat.toFixed(2)}°, ${lng.toFixed(2)}°`);
-  return LEFT_TO_RIGHT_ISOLATE + coordinates + POP_ISOLATE;
+  return localizeDigits(`${formatDegrees(lat)}, ${formatDegrees(lng)}`);
 }
 
 /** Returns "Fajr 18° · Isha 17°". */

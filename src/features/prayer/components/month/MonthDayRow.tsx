@@ -61,8 +61,8 @@ export const MonthDayRow = memo(function MonthDayRow({
     return (
       <TimeCell key={name}>
         <TabularText variant="bodySmall" color={colors.content}>
-          {digits}
           {isEstimate[name] && ESTIMATE_MARK}
+          {digits}
         </TabularText>
         {period !== null && (
           <AppText variant="labelSmall" color={colors.detail} numberOfLines={1}>

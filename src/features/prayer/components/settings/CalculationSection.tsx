@@ -49,6 +49,8 @@ export function CalculationSection({ config }: { config: PrayerConfig }): ReactN
         options={ASR_SCHOOLS.map((id) => ({
           value: id,
           label: t(`prayerSettings.asrSchools.${id}`),
+          description:
+            id === "standard" ? t("prayerSettings.asrSchools.standardDescription") : undefined,
         }))}
         value={config.asrSchool}
         onChange={(asrSchool) => saveConfig({ ...config, asrSchool })}

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Section } from "../../../../components/Section";
 import { ToggleRow } from "../../../../components/ToggleRow";
+import { useRequestNotifications } from "../../../../hooks/useRequestNotifications";
 import { PRAYER_NAMES, type PrayerConfig, type PrayerName } from "../../../../models/PrayerConfig";
 import { usePrayerConfigActions } from "../../hooks/usePrayerConfigActions";
-import { useRequestNotifications } from "../../hooks/useRequestNotifications";
 import { PRAYER_ICONS } from "../prayerIcons";
 
 export function ReminderSection({ config }: { config: PrayerConfig }): ReactNode {

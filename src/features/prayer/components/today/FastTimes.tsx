@@ -27,7 +27,7 @@ const Tile = styled(Card)`
   flex-grow: 1;
   min-width: 45%;
   padding: ${spacing.md}px ${spacing.lg}px;
-  background-color: ${({ theme }) => theme.colors.tertiaryContainer};
+  background-color: ${({ theme }) => theme.colors.primaryContainer};
 `;
 
 /** Suhoor and iftar, from the eve of Ramadan until its last Maghrib. */
@@ -44,12 +44,12 @@ export function FastTimes({ config, nowMs, today }: TodayProps): ReactNode {
       <TileRow>
         {FAST_BOUNDARIES.map(({ name, labelKey }) => (
           <Tile key={name} accessible role="summary">
-            <AppText variant="labelLarge" color="onTertiaryContainer">
+            <AppText variant="labelLarge" color="onPrimaryContainer">
               {t(labelKey)}
             </AppText>
             <PrayerTimeText
               variant="headlineMedium"
-              color="onTertiaryContainer"
+              color="onPrimaryContainer"
               epochMs={times[name]}
               timeZone={config.location.timeZone}
               isEstimate={isEstimate[name]}

@@ -11,7 +11,7 @@ import type { PrayerConfig, PrayerName, PrayerTimeName } from "../../../../model
 import { radius, spacing, touchTarget } from "../../../../theme/tokens";
 import { usePrayerLog } from "../../hooks/usePrayerLog";
 import { PRAYER_ICONS } from "../prayerIcons";
-import { PrayerTimeText } from "../PrayerTimeText";
+import { MAX_TIME_FONT_SCALE, PrayerTimeText } from "../PrayerTimeText";
 
 interface TimetableRowProps {
   config: PrayerConfig;
@@ -75,7 +75,7 @@ export function TimetableRow({ config, date, name, isNext }: TimetableRowProps):
       <Details accessible>
         <AppIcon name={PRAYER_ICONS[name]} color={color} />
         <Fill>
-          <AppText variant={variant} color={color}>
+          <AppText variant={variant} color={color} maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
             {t(`prayerNames.${name}`)}
           </AppText>
         </Fill>

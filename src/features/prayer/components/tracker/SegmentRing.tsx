@@ -6,8 +6,8 @@ import styled, { useTheme } from "styled-components/native";
 import { getArcPath } from "../../../../components/art/drawing/geometry";
 import { PRAYER_NAMES, type PrayerName } from "../../../../models/PrayerConfig";
 
-const SIZE = 38;
-const STROKE_WIDTH = 3.5;
+const SIZE = 34;
+const STROKE_WIDTH = 3;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const SEGMENT_DEG = 360 / PRAYER_NAMES.length;
 const SEGMENT_INSET_DEG = 10;

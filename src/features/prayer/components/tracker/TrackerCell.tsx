@@ -22,8 +22,9 @@ interface TrackerCellProps {
 
 const Target = styled(Touchable)<{ $isSelected: boolean }>`
   align-items: center;
-  min-height: 64px;
-  padding: ${spacing.xs}px 0;
+  min-height: 66px;
+  gap: 2px;
+  padding: ${spacing.sm}px 0 ${spacing.xs}px;
   border-radius: ${radius.md}px;
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primaryContainer : theme.colors.card)};
 `;
@@ -47,11 +48,7 @@ export const TrackerCell = memo(function TrackerCell({
       onPress={() => onSelect(date)}
     >
       <SegmentRing donePrayers={donePrayers}>
-        <AppText
-          variant="labelLarge"
-          color={isToday ? "tertiary" : "onSurface"}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <AppText variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {localizeDigits(parseLocalDate(date).day)}
         </AppText>
       </SegmentRing>

@@ -5,9 +5,11 @@ import styled from "styled-components/native";
 import { AppText } from "../../../../components/AppText";
 import { Fill } from "../../../../components/layout";
 import { Section } from "../../../../components/Section";
+import { groupDatesByWeek } from "../../../../core/time/calendarMonth";
+import { addDaysToDate, listDates } from "../../../../core/time/localDate";
 import { useFormatter } from "../../../../hooks/useFormatter";
+import { TRACKED_DAY_COUNT } from "../../../../models/PrayerLog";
 import { spacing } from "../../../../theme/tokens";
-import { listTrackedWeeks } from "../../services/listTrackedWeeks";
 import { TrackerCell } from "./TrackerCell";
 
 interface TrackerGridProps {
@@ -29,6 +31,7 @@ const WeekdayLabel = styled(AppText)`
 export function TrackerGrid({ today, selectedDate, onSelect }: TrackerGridProps): ReactNode {
   const { t } = useTranslation();
   const { formatWeekday, orderedWeekdays } = useFormatter();
+  const trackedDates = listDates(addDaysToDate(today, 1 - TRACKED_DAY_COUNT), TRACKED_DAY_COUNT);
 
   return (
     <Section title={t("prayerTracker.history")} footnote={t("prayerTracker.note")}>
@@ -39,7 +42,7 @@ export function TrackerGrid({ today, selectedDate, onSelect }: TrackerGridProps)
           </WeekdayLabel>
         ))}
       </WeekRow>
-      {listTrackedWeeks(today, orderedWeekdays).map((dates, weekIndex) => (
+      {groupDatesByWeek(trackedDates, orderedWeekdays).map((dates, weekIndex) => (
         <WeekRow key={weekIndex}>
           {dates.map((date, columnIndex) => (
             <Fill key={columnIndex}>

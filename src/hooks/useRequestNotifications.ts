@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import type { Services } from "../../../atoms/Services";
-import { snackbarMessageAtom } from "../../../atoms/snackbar";
-import { useRunAction } from "../../../hooks/useRunAction";
+import type { Services } from "../atoms/Services";
+import { snackbarMessageAtom } from "../atoms/snackbar";
+import { useRunAction } from "./useRunAction";
 
 /** Returns a function that asks for the notification permission, and says so if it is denied. */
 export function useRequestNotifications(): () => Promise<unknown> {
