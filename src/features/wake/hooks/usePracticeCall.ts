@@ -18,10 +18,13 @@ export function usePracticeCall(): { isShown: boolean } {
   const isVisible = useIsScreenVisible();
 
   useEffect(() => {
+    function leaveIfEnded(): void {
+      if (!store.get(isPracticeShownAtom) && navigation.isFocused()) navigation.goBack();
+    }
+
     dispatch({ type: "practiceStarted", ...params });
-    const unsubscribe = store.sub(isPracticeShownAtom, () => {
-      if (navigation.isFocused()) navigation.goBack();
-    });
+    leaveIfEnded();
+    const unsubscribe = store.sub(isPracticeShownAtom, leaveIfEnded);
     return () => {
       unsubscribe();
       dispatch({ type: "practiceStopped", kind: "practice" });

@@ -1,15 +1,14 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 
 import { callStateAtom } from "../../../atoms/wake";
 import { AppButton } from "../../../components/AppButton";
-import { Fill } from "../../../components/layout";
 import { SafeAreaFrame } from "../../../components/SafeAreaFrame";
-import { ScrollContent } from "../../../components/ScrollContent";
 import type { SessionResult } from "../../../core/wake/WakeState";
 import type { CallTest, WakeSession } from "../../../models/WakeRecord";
+import { spacing } from "../../../theme/tokens";
 import { CallControls } from "../components/call/CallControls";
 import { CallerIdentity } from "../components/call/CallerIdentity";
 import { OutcomePanel } from "../components/call/OutcomePanel";
@@ -23,6 +22,13 @@ import { useWakeDispatch } from "../hooks/useWakeDispatch";
 /** Below this height, at the default font scale, the prompt would not fit under the full sign. */
 const MIN_FULL_LAYOUT_HEIGHT = 500;
 
+const CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: spacing.md,
+  paddingHorizontal: spacing.lg,
+  paddingTop: spacing.sm,
+};
+
 interface WakeCallScreenProps {
   session: WakeSession;
   test: CallTest;
@@ -35,8 +41,15 @@ export function WakeCallScreen({ session, test, result }: WakeCallScreenProps): 
   const { fontScale } = useWindowDimensions();
   const dispatch = useWakeDispatch();
   const call = useAtomValue(callStateAtom);
-  const [contentHeight, setContentHeight] = useState(Infinity);
-  const isCompact = contentHeight < MIN_FULL_LAYOUT_HEIGHT * fontScale;
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isCompact = viewportHeight < MIN_FULL_LAYOUT_HEIGHT * fontScale;
+
+  // A long caption may push the clock and the sign out of view, but never the prompt.
+  function revealLatestText(): void {
+    if (isCompact) scrollRef.current?.scrollTo({ y: 0 });
+    else scrollRef.current?.scrollToEnd();
+  }
 
   const footer = result ? (
     <AppButton
@@ -53,15 +66,19 @@ export function WakeCallScreen({ session, test, result }: WakeCallScreenProps): 
       background={<RingBackdrop backgroundId={session.options.backgroundId} />}
       footer={footer}
     >
-      <Fill onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
-        <ScrollContent>
-          {!isCompact && <RingClock session={session} />}
-          {call && <CallerIdentity callerId={test.callerId} call={call} isCompact={isCompact} />}
-          {result ? <OutcomePanel result={result} /> : <TestPromptPanel test={test} />}
-          {call && <Transcript call={call} />}
-          {isCompact && <RingLabels session={session} />}
-        </ScrollContent>
-      </Fill>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={revealLatestText}
+      >
+        {!isCompact && <RingClock session={session} />}
+        {call && <CallerIdentity callerId={test.callerId} call={call} isCompact={isCompact} />}
+        {result ? <OutcomePanel result={result} /> : <TestPromptPanel test={test} />}
+        {call && <Transcript call={call} />}
+        {isCompact && <RingLabels session={session} />}
+      </ScrollView>
     </SafeAreaFrame>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { IconAction } from "../../../../components/IconAction";
-import { Row } from "../../../../components/layout";
+import { Column, Row } from "../../../../components/layout";
 import type { CallState } from "../../../../core/wake/WakeState";
 import type { CallTest, WakeSession } from "../../../../models/WakeRecord";
 import { touchTarget } from "../../../../theme/tokens";
@@ -46,7 +46,7 @@ export function CallControls({ session, test, call }: CallControlsProps): ReactN
     );
   }
   return (
-    <>
+    <Column $gap="sm">
       <AnswerField
         isNumeric={getActiveChallenge(test.progress).type === "math"}
         autoFocus={isKeyboardChosen}
@@ -65,6 +65,6 @@ export function CallControls({ session, test, call }: CallControlsProps): ReactN
           />
         )}
       </SecondaryRow>
-    </>
+    </Column>
   );
 }
