@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { EmptyState } from "../../../components/EmptyState";
-import { Column } from "../../../components/layout";
 import { Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
 import type { Morning } from "../../../models/Morning";
 import { spacing } from "../../../theme/tokens";
-import { MonthPager } from "../components/mornings/MonthPager";
+import { MonthSummary } from "../components/mornings/MonthSummary";
 import { MorningRow } from "../components/mornings/MorningRow";
 import { QueryStatus } from "../components/mornings/QueryStatus";
-import { WakeTimeChart } from "../components/mornings/WakeTimeChart";
 import { useHistoryQuery } from "../hooks/useHistoryQuery";
 import { loadHistoryPage } from "../services/loadHistoryPage";
 
@@ -41,16 +39,7 @@ export function MorningHistoryScreen(): ReactNode {
         initialNumToRender={6}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
-          page?.month ? (
-            <Column $gap="sm">
-              <MonthPager page={page} onSelect={setMonth} />
-              {page.mornings.some(({ gaveUp }) => !gaveUp) && (
-                <Section>
-                  <WakeTimeChart mornings={page.mornings} />
-                </Section>
-              )}
-            </Column>
-          ) : undefined
+          page ? <MonthSummary page={page} onSelectMonth={setMonth} /> : undefined
         }
         ListEmptyComponent={
           page ? (

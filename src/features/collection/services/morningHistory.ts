@@ -3,15 +3,12 @@ import { progressAtom } from "../../../atoms/progress";
 import type { Services } from "../../../atoms/Services";
 import { defineCollection, type DocumentDefinition } from "../../../core/storage/documents";
 import { upsertRecord } from "../../../core/storage/records";
+import { getMonthOfDate } from "../../../core/time/calendarMonth";
 import { type Morning, morningSchema } from "../../../models/Morning";
 
 const KEY_PREFIX = "mornings/";
 
 export type HistoryServices = Pick<Services, "documents" | "logError" | "store">;
-
-function getMonth({ date }: Morning): string {
-  return date.slice(0, 7);
-}
 
 function defineMonthDocument(month: string): DocumentDefinition<Morning[]> {
   return defineCollection(KEY_PREFIX + month, morningSchema);
@@ -22,7 +19,7 @@ export async function archiveMorning(services: HistoryServices): Promise<void> {
   const morning = services.store.get(progressAtom).unarchivedMorning;
   if (morning === null) return;
 
-  await services.documents.update(defineMonthDocument(getMonth(morning)), (mornings) =>
+  await services.documents.update(defineMonthDocument(getMonthOfDate(morning.date)), (mornings) =>
     upsertRecord(mornings, morning),
   );
   await progressAtom.update(services, (progress) => ({ ...progress, unarchivedMorning: null }));
@@ -33,8 +30,8 @@ export async function listHistoryMonths({ documents, store }: HistoryServices): 
   const { unarchivedMorning } = store.get(progressAtom);
   const keys = (await documents.listKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   const months = keys.map((key) => key.slice(KEY_PREFIX.length));
-  if (unarchivedMorning && !months.includes(getMonth(unarchivedMorning))) {
-    months.push(getMonth(unarchivedMorning));
+  if (unarchivedMorning && !months.includes(getMonthOfDate(unarchivedMorning.date))) {
+    months.push(getMonthOfDate(unarchivedMorning.date));
   }
   return months.sort().reverse();
 }
@@ -56,7 +53,7 @@ export async function findSavedVersion(
   services: HistoryServices,
   morning: Morning,
 ): Promise<Morning | undefined> {
-  const mornings = await listMonthMornings(services, getMonth(morning));
+  const mornings = await listMonthMornings(services, getMonthOfDate(morning.date));
   return mornings.find(({ id }) => id === morning.id);
 }
 

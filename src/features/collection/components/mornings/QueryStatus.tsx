@@ -5,10 +5,10 @@ import { useTheme } from "styled-components/native";
 
 import { Card } from "../../../../components/layout";
 import { Notice } from "../../../../components/Notice";
-import type { HistoryQuery } from "../../hooks/useHistoryQuery";
+import type { AsyncData } from "../../../../hooks/useAsyncData";
 
-/** Stands in for the data of a query that is loading or has failed. */
-export function QueryStatus({ query }: { query: HistoryQuery<unknown> }): ReactNode {
+/** Replaces the data of a query that is loading or has failed. */
+export function QueryStatus({ query }: { query: AsyncData<unknown> }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
