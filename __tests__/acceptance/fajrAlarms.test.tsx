@@ -182,3 +182,15 @@ describe("the Fajr switch without a location", () => {
     expect(app.phone.storage.getDocument("alarms")).toEqual([]);
   });
 });
+
+it("moves a one-time Fajr alarm to the next day when a new city's Fajr has passed", async () => {
+  const app = await openPrayerTab(buildPrayerConfig("london"), {
+    now: "2027-01-12T03:00Z",
+    alarms: [buildFajrAlarm({ days: [], date: "2027-01-12" })],
+  });
+
+  await app.press("London");
+  await chooseCity(app, "Karachi");
+
+  expect(getNextDueMs(app)).toBe(getFajrMs(app, "2027-01-13"));
+});

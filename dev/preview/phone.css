@@ -54,3 +54,7 @@ body > aside {
 [dir="auto"] {
   direction: inherit;
 }
+
+input:focus {
+  outline: none;
+}

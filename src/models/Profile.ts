@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { alarmTemplateSchema, DEFAULT_ALARM_TEMPLATE, FAJR_WAKE_OPTIONS } from "./Alarm";
+import { EVERY_DAY } from "./primitives";
 import { MAX_NAME_LENGTH } from "./Settings";
 
 export const MAX_PROFILE_COUNT = 20;
@@ -48,7 +49,7 @@ export const BUILT_IN_PROFILES: Profile[] = [
     template: {
       ...DEFAULT_ALARM_TEMPLATE,
       ...FAJR_WAKE_OPTIONS,
-      days: [0, 1, 2, 3, 4, 5, 6],
+      days: EVERY_DAY,
       isFajr: true,
     },
   },

@@ -14,3 +14,5 @@ export const epochMsSchema = z.number();
 
 /** 0 is Sunday. */
 export const weekdaysSchema = z.array(z.int().min(0).max(6));
+
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];

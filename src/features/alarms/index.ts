@@ -1,10 +1,12 @@
 import { alarmListAtom } from "../../atoms/alarms";
 import { prayerConfigAtom } from "../../atoms/prayer";
+import { combineSubscriptions } from "../../core/platform/events";
 import { planAlarms } from "../../core/scheduling/planAlarms";
 import type { Feature } from "../Feature";
 import { AlarmEditorScreen } from "./screens/AlarmEditorScreen";
 import { HomeScreen } from "./screens/HomeScreen";
 import { watchFiredOccurrences } from "./services/watchFiredOccurrences";
+import { watchPrayerConfig } from "./services/watchPrayerConfig";
 
 export { ProofFields } from "./components/ProofFields";
 export { ScheduleFields } from "./components/ScheduleFields";
@@ -26,5 +28,6 @@ export const alarmsFeature: Feature = {
       plan: (get, context) => planAlarms(get(alarmListAtom), get(prayerConfigAtom), context),
     },
   ],
-  start: watchFiredOccurrences,
+  start: (services) =>
+    combineSubscriptions([watchFiredOccurrences(services), watchPrayerConfig(services)]),
 };

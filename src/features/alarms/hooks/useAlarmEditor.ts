@@ -9,7 +9,7 @@ import { snackbarMessageAtom } from "../../../atoms/snackbar";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useServices } from "../../../hooks/useServices";
 import { type Alarm, createDefaultAlarm, MAX_ALARM_COUNT } from "../../../models/Alarm";
-import { MAX_LABEL_LENGTH } from "../../../models/primitives";
+import { EVERY_DAY, MAX_LABEL_LENGTH } from "../../../models/primitives";
 import type { StackParamList } from "../../../navigation/types";
 import { saveAlarm } from "../services/alarmActions";
 import { setFajrMode } from "../services/setFajrMode";
@@ -40,7 +40,7 @@ export function useAlarmEditor({ alarmId, isFajr }: StackParamList["AlarmEditor"
       ...profile.template,
       profileId: profile.id,
     };
-    return isFajr ? { ...alarm, ...setFajrMode(alarm, { isFajr }) } : alarm;
+    return isFajr ? { ...alarm, ...setFajrMode(alarm, { isFajr }), days: EVERY_DAY } : alarm;
   }
 
   const form = useTemplateForm(() => storedAlarm ?? createNewAlarm());
