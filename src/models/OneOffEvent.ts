@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { lastRingSchema } from "./LastRing";
 import { labelSchema, localDateSchema, timeOfDaySchema } from "./primitives";
 
 export const MAX_EVENT_COUNT = 100;
@@ -10,8 +11,7 @@ export const oneOffEventSchema = z.object({
   label: labelSchema,
   date: localDateSchema,
   time: timeOfDaySchema,
-  /** An event that has rung stays past, even if travel moves its time into the future again. */
-  lastFiredOccurrenceId: z.string().nullable(),
+  lastRing: lastRingSchema.nullable(),
 });
 
 export type OneOffEvent = z.infer<typeof oneOffEventSchema>;

@@ -1,5 +1,6 @@
 import type { OneOffEvent } from "../../models/OneOffEvent";
 import type { LocalOccurrence } from "../platform/Notifier";
+import { getRungOccurrenceId } from "../scheduling/getRungOccurrenceId";
 import type { PlanningWindow } from "../scheduling/planningWindow";
 import { createLocalOccurrence, createScheduledAlarmId } from "../scheduling/scheduleIds";
 import { addDaysToDate } from "../time/localDate";
@@ -14,7 +15,7 @@ export function createDefaultEvent(
   const currentTime = toLocalTime(nowMs, timeZone);
   const time = addMinutesToTime(currentTime, 60 - splitTime(currentTime).minute);
   const date = time > currentTime ? today : addDaysToDate(today, 1);
-  return { id, label: "", date, time, lastFiredOccurrenceId: null };
+  return { id, label: "", date, time, lastRing: null };
 }
 
 export function getEventOccurrence({ id, date, time }: OneOffEvent): LocalOccurrence {
@@ -23,7 +24,7 @@ export function getEventOccurrence({ id, date, time }: OneOffEvent): LocalOccurr
 
 export function isEventUpcoming(event: OneOffEvent, window: PlanningWindow): boolean {
   return (
-    getEventOccurrence(event).id !== event.lastFiredOccurrenceId &&
+    getEventOccurrence(event).id !== getRungOccurrenceId(event.lastRing, window.nowMs) &&
     window.isUpcoming(event.date, event.time)
   );
 }

@@ -15,6 +15,7 @@ import { RingSummary } from "../components/RingSummary";
 import { useToolRings } from "../hooks/useToolRings";
 
 const ART_SIZE = 224;
+const COMPACT_ART_SIZE = 112;
 
 const Content = styled.View`
   flex-grow: 1;
@@ -39,7 +40,10 @@ export function ToolRingScreen(): ReactNode {
       <ScrollContent>
         <Content>
           <CenteredColumn>
-            <EmptyStateArt subject={hasTimer ? "timers" : "events"} size={ART_SIZE} />
+            <EmptyStateArt
+              subject={hasTimer ? "timers" : "events"}
+              size={rings.length > 1 ? COMPACT_ART_SIZE : ART_SIZE}
+            />
           </CenteredColumn>
           {rings.map((ring) => (
             <RingSummary key={ring.occurrence.id} {...ring} />

@@ -14,14 +14,15 @@ async function markRecordsAsFired(
   services: Services,
   occurrences: FiredOccurrence[],
 ): Promise<void> {
-  const firedIds = new Set(occurrences.map(({ id }) => id));
+  const dueAtMsById = new Map(occurrences.map(({ id, dueAtMs }) => [id, dueAtMs]));
   try {
     await updateRecords(services, timerListAtom, (timer) =>
-      firedIds.has(getTimerOccurrenceId(timer)) ? finishCountdown(timer) : timer,
+      dueAtMsById.has(getTimerOccurrenceId(timer)) ? finishCountdown(timer) : timer,
     );
     await updateRecords(services, eventListAtom, (event) => {
-      const { id } = getEventOccurrence(event);
-      return firedIds.has(id) ? { ...event, lastFiredOccurrenceId: id } : event;
+      const occurrenceId = getEventOccurrence(event).id;
+      const dueAtMs = dueAtMsById.get(occurrenceId);
+      return dueAtMs === undefined ? event : { ...event, lastRing: { occurrenceId, dueAtMs } };
     });
   } catch (error) {
     services.logError("Recording the fired timers and events failed", error);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import styled from "styled-components/native";
 
+import { Row } from "../../../../components/layout";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { fontFaces } from "../../../../theme/typography";
 
@@ -13,7 +14,7 @@ interface BedsideDigitsProps {
   fontSize: number;
 }
 
-const Digits = styled.Text<{ $fontSize: number }>`
+const ThinText = styled.Text<{ $fontSize: number }>`
   color: ${({ theme }) => theme.colors.onScene};
   font-family: ${fontFaces.extraLight.fontFamily};
   font-size: ${({ $fontSize }) => $fontSize}px;
@@ -22,17 +23,32 @@ const Digits = styled.Text<{ $fontSize: number }>`
   line-height: ${({ $fontSize }) => Math.round($fontSize * LINE_HEIGHT_RATIO)}px;
 `;
 
-const Period = styled.Text<{ $fontSize: number }>`
-  font-size: ${({ $fontSize }) => Math.round($fontSize * PERIOD_SIZE_RATIO)}px;
+const Period = styled(ThinText)`
+  flex-shrink: 1;
+`;
+
+const BaselineRow = styled(Row)`
+  align-items: baseline;
 `;
 
 export function BedsideDigits({ time, fontSize }: BedsideDigitsProps): ReactNode {
   const { digits, period } = useFormatter().formatTimeParts(time);
 
   return (
-    <Digits allowFontScaling={false} numberOfLines={1} adjustsFontSizeToFit $fontSize={fontSize}>
-      {digits}
-      {period !== null && <Period $fontSize={fontSize}>{` ${period}`}</Period>}
-    </Digits>
+    <BaselineRow $gap="sm">
+      <ThinText allowFontScaling={false} $fontSize={fontSize}>
+        {digits}
+      </ThinText>
+      {period !== null && (
+        <Period
+          allowFontScaling={false}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          $fontSize={Math.round(fontSize * PERIOD_SIZE_RATIO)}
+        >
+          {period}
+        </Period>
+      )}
+    </BaselineRow>
   );
 }

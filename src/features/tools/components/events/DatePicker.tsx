@@ -79,7 +79,6 @@ export function DatePicker({ value, today, onChange }: DatePickerProps): ReactNo
         month={month}
         previousMonth={month > getMonthOfDate(today) ? addMonths(month, -1) : undefined}
         nextMonth={addMonths(month, 1)}
-        description=""
         onSelect={selectMonth}
       />
       <Row aria-hidden>

@@ -65,28 +65,20 @@ export function StopwatchControls({ stopwatch }: { stopwatch: Stopwatch }): Reac
     });
   }
 
-  if (stopwatch.runningSince !== null) {
-    return (
-      <ButtonRow>
+  const isRunning = stopwatch.runningSince !== null;
+  const isPaused = !isRunning && stopwatch.accumulatedMs > 0;
+  const startLabel = isPaused ? t("tools.resume") : t("tools.start");
+
+  return (
+    <ButtonRow>
+      {isRunning && (
         <ControlButton
           variant="tonal"
           icon="flag-outline"
           label={t("stopwatch.lap")}
           onPress={addLap}
         />
-        <ControlButton
-          variant="filled"
-          icon="pause"
-          label={t("tools.pause")}
-          onPress={() => runCommand("pause")}
-        />
-      </ButtonRow>
-    );
-  }
-
-  const isPaused = stopwatch.accumulatedMs > 0;
-  return (
-    <ButtonRow>
+      )}
       {isPaused && (
         <ControlButton
           variant="tonal"
@@ -97,9 +89,9 @@ export function StopwatchControls({ stopwatch }: { stopwatch: Stopwatch }): Reac
       )}
       <ControlButton
         variant="filled"
-        icon="play"
-        label={isPaused ? t("tools.resume") : t("tools.start")}
-        onPress={() => runCommand("start")}
+        icon={isRunning ? "pause" : "play"}
+        label={isRunning ? t("tools.pause") : startLabel}
+        onPress={() => runCommand(isRunning ? "pause" : "start")}
       />
     </ButtonRow>
   );
