@@ -107,6 +107,20 @@ describe("a live call", () => {
     expect(app.phone.speechSynthesizer.spokenTexts).toEqual([LIVE_GREETING]);
   });
 
+  it("holds the server's turn for 10 s of tone after three unanswered prompts", async () => {
+    const { app, serverCall } = await ringLiveCall();
+    for (const line of ["Second prompt.", "Third prompt.", "Fourth prompt."]) {
+      await waitUntilListening(app);
+      await app.runAction(() => serverCall.sendTurn(line));
+    }
+
+    await app.advanceTime(9_500);
+    expect(app.phone.alarmSystem.getAudibleTone()).not.toBeNull();
+    await app.advanceTime(500);
+
+    expect(screen.getByText("Fourth prompt.")).toBeVisible();
+  });
+
   it("keeps the three words out of the transcript", async () => {
     await ringLiveCall({ testType: "threeWords" });
 

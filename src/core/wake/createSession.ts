@@ -100,7 +100,7 @@ export function createRingSession(
   const kind = getSessionKind(occurrence);
   const alarmId = parseRecordId("alarm", scheduledAlarmId) ?? "";
 
-  function resolveSettings(): SessionSettings {
+  function findSessionSettings(): SessionSettings {
     if (kind === "testAlarm") return { mode: "call", options: DEFAULT_WAKE_OPTIONS, isFajr: false };
     if (kind === "proof") {
       const options = pendingProofs.find((proof) => proof.id === id)?.options ?? FALLBACK_OPTIONS;
@@ -116,7 +116,7 @@ export function createRingSession(
   }
 
   const identity = { id, kind, occurrences: [{ id, kind, title }], alarmId, startedAt: dueAtMs };
-  return createSession({ ...identity, ...resolveSettings() }, context);
+  return createSession({ ...identity, ...findSessionSettings() }, context);
 }
 
 export function createPracticeSession(
