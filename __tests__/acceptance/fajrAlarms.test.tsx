@@ -189,7 +189,8 @@ it("moves a one-time Fajr alarm to the next day when a new city's Fajr has passe
     alarms: [buildFajrAlarm({ days: [], date: "2027-01-12" })],
   });
 
-  await app.press("London");
+  await app.press("Prayer settings");
+  await app.press(/^Location/);
   await chooseCity(app, "Karachi");
 
   expect(getNextDueMs(app)).toBe(getFajrMs(app, "2027-01-13"));

@@ -30,6 +30,14 @@ export const uses24HourClockAtom = atom((get) => {
 /** Follows `interfaceLocaleAtom` once `loadInterfaceLanguage` has loaded its strings. */
 const loadedLanguageAtom = atom({ locale: "en", translation: {} });
 
+/** Adds the phone's region to the language, so that en-GB writes the day before the month. */
+const dateLocaleAtom = atom((get) => {
+  const { locale } = get(loadedLanguageAtom);
+  return (
+    get(systemLanguageTagsAtom).find((tag) => tag.replace(/-[A-Z]{2}$/, "") === locale) ?? locale
+  );
+});
+
 const digitsAtom = atom((get) => get(userSettingsAtom).digits);
 
 const digitLocalizerAtom = atom((get) =>
@@ -43,7 +51,7 @@ export const i18nAtom = atom((get) =>
 export const formatterAtom = atom((get) =>
   createFormatter({
     t: get(i18nAtom).t,
-    locale: get(loadedLanguageAtom).locale,
+    locale: get(dateLocaleAtom),
     localizeDigits: get(digitLocalizerAtom),
     uses24HourClock: get(uses24HourClockAtom),
     firstWeekday: get(firstWeekdayAtom),

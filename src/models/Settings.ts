@@ -11,7 +11,7 @@ export const settingsSchema = z.object({
   locale: z.string().nullable(),
   /** Null follows the interface language. */
   callLocale: z.string().nullable(),
-  digits: z.enum(["locale", "western"]),
+  digits: z.enum(["locale", "native", "western"]),
   timeFormat: z.enum(["system", "12h", "24h"]),
   themeId: z.literal(THEME_IDS),
   /** Null follows the system. */

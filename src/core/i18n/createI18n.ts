@@ -3,7 +3,7 @@ import "intl-pluralrules";
 
 import { createInstance, type FormatterModule, type i18n } from "i18next";
 
-import english from "./locales/en";
+import english from "./locales/en.json";
 
 interface I18nOptions {
   locale: string;

@@ -2,7 +2,7 @@ import type { InterfaceLocaleTag } from "@wakeline/common/locales/locales";
 
 const TRANSLATION_LOADERS: Partial<Record<InterfaceLocaleTag, () => Promise<{ default: object }>>> =
   {
-    en: () => import("./locales/en"),
+    en: () => import("./locales/en.json"),
   };
 
 export async function loadTranslation(locale: InterfaceLocaleTag): Promise<object> {

@@ -4,7 +4,7 @@ import { subscriptionAtom } from "../../../atoms/premium";
 import type { Services } from "../../../atoms/Services";
 import { isOnboardedAtom } from "../../../atoms/settings";
 import { withTimeout } from "../../../core/async/withTimeout";
-import type { Unsubscribe } from "../../../core/platform/events";
+import { combineSubscriptions, type Unsubscribe } from "../../../core/platform/events";
 import { renewEntitlement } from "./entitlements";
 
 const STORE_TIMEOUT_MS = 10_000;
@@ -49,5 +49,5 @@ export function startPremium(services: Services): Unsubscribe {
     store.sub(isOnboardedAtom, refreshAccess),
   ];
   void refreshAccess();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

@@ -1,7 +1,7 @@
 import type { Services } from "../../../atoms/Services";
 import { eventListAtom, ringingToolOccurrencesAtom, timerListAtom } from "../../../atoms/tools";
 import { withTimeout } from "../../../core/async/withTimeout";
-import type { Unsubscribe } from "../../../core/platform/events";
+import { combineSubscriptions, type Unsubscribe } from "../../../core/platform/events";
 import type { FiredOccurrence } from "../../../core/platform/Ringer";
 import { getEventOccurrence } from "../../../core/tools/events";
 import { finishCountdown, getTimerOccurrenceId } from "../../../core/tools/timers";
@@ -55,5 +55,5 @@ export async function watchToolOccurrences(services: Services): Promise<Unsubscr
     lifecycle.addForegroundListener(readOccurrences),
   ];
   await readOccurrences();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }
