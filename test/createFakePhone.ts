@@ -70,7 +70,7 @@ export function createFakePhone(options: PhoneOptions = {}) {
     billing: createFakeBilling({ clock }),
     clock,
     deviceLocale: {
-      getLanguageTags: () => ["en-GB"],
+      getLanguageTags: () => ["en-US"],
       uses24HourClock: () => true,
       getFirstWeekday: () => 1,
     },
