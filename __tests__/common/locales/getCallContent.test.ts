@@ -6,12 +6,7 @@ import { splitList } from "@wakeline/common/locales/CallContent";
 import { getCallContent } from "@wakeline/common/locales/getCallContent";
 import { LOCALE_TAGS, type LocaleTag } from "@wakeline/common/locales/locales";
 
-const UNICODE_SCRIPTS: Record<string, string[]> = {
-  Hans: ["Han"],
-  Hant: ["Han"],
-  Jpan: ["Han", "Hiragana", "Katakana"],
-  Kore: ["Hangul"],
-};
+import { listForeignLetters } from "../../../test/listForeignLetters";
 
 function listTexts(locale: LocaleTag) {
   const { homophones, ...texts } = getCallContent(locale);
@@ -40,14 +35,12 @@ describe.each(LOCALE_TAGS)("%s", (locale) => {
   });
 
   it("speaks in its own script", () => {
-    const { script = "" } = new Intl.Locale(locale).maximize();
-    const properties = (UNICODE_SCRIPTS[script] ?? [script]).map((name) => `\\p{scx=${name}}`);
     const spokenText = listTexts(locale)
       .filter(([key]) => /Prompt$|^(greeting|operators|phrases|words)$/.test(key))
       .map(([, text]) => text.replace(/\{\w+\}/g, ""))
       .join("");
 
-    expect(spokenText.match(new RegExp(`[^\\P{L}${properties.join("")}]`, "gu"))).toBeNull();
+    expect(listForeignLetters(spokenText, locale)).toEqual([]);
   });
 
   it("shares no phrase with another language", () => {
