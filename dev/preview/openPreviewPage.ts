@@ -13,7 +13,7 @@ interface PreviewPageOptions extends BrowserContextOptions {
 }
 
 /** Launches the Chromium at CHROMIUM_PATH, or else the one on PATH. */
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(extraFlags: string[] = []): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
   return chromium.launch({
@@ -22,6 +22,7 @@ export function launchChromium(): Promise<Browser> {
       "--autoplay-policy=no-user-gesture-required",
       "--use-fake-device-for-media-stream",
       "--use-fake-ui-for-media-stream",
+      ...extraFlags,
     ],
   });
 }
