@@ -24,22 +24,29 @@ export interface VoiceActivityDetector {
   getSilenceMs(): number;
 }
 
-export function createVoiceActivityDetector(): VoiceActivityDetector {
-  let previousSample = 0;
+function measureLevelDb(frame: Int16Array): number {
+  let previousSample = frame[0] ?? 0;
   let filteredSample = 0;
-  let frameEnergy = 0;
+  let energy = 0;
+  for (const sample of frame) {
+    filteredSample = HIGH_PASS_COEFFICIENT * (filteredSample + sample - previousSample);
+    previousSample = sample;
+    energy += filteredSample * filteredSample;
+  }
+  return 10 * Math.log10(energy / frame.length / FULL_SCALE_POWER);
+}
+
+export function createVoiceActivityDetector(): VoiceActivityDetector {
+  const frame = new Int16Array(FRAME_SAMPLE_COUNT);
   let frameSampleCount = 0;
   let noiseFloorDb = INITIAL_NOISE_FLOOR_DB;
   let loudFrameCount = 0;
   let silenceMs = 0;
 
-  /** Returns whether the frame that just ended is speech. */
+  /** Returns whether the frame that just filled is speech. */
   function finishFrame(): boolean {
-    const levelDb = 10 * Math.log10(frameEnergy / FRAME_SAMPLE_COUNT / FULL_SCALE_POWER);
-    frameEnergy = 0;
+    const levelDb = measureLevelDb(frame);
     frameSampleCount = 0;
-    // On digital silence the filter would decay into denormal numbers, which are slow to compute.
-    filteredSample = Math.trunc(filteredSample);
 
     loudFrameCount = levelDb > noiseFloorDb + SPEECH_MARGIN_DB ? loudFrameCount + 1 : 0;
     const floorChangeDb = levelDb > noiseFloorDb ? NOISE_FLOOR_RISE_DB : -NOISE_FLOOR_FALL_DB;
@@ -54,10 +61,7 @@ export function createVoiceActivityDetector(): VoiceActivityDetector {
     pushSamples(samples) {
       let hasSpeech = false;
       for (const sample of samples) {
-        filteredSample = HIGH_PASS_COEFFICIENT * (filteredSample + sample - previousSample);
-        previousSample = sample;
-        frameEnergy += filteredSample * filteredSample;
-        frameSampleCount += 1;
+        frame[frameSampleCount++] = sample;
         if (frameSampleCount === FRAME_SAMPLE_COUNT && finishFrame()) hasSpeech = true;
       }
       return hasSpeech;
