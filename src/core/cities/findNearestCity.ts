@@ -1,4 +1,4 @@
-import { DEFAULT_LOCALE_TAG, type InterfaceLocaleTag } from "@wakeline/common/locales/locales";
+import { DEFAULT_LOCALE_TAG } from "@wakeline/common/locales/locales";
 
 import type { City, Coordinates } from "../../models/City";
 import { getItem } from "./CityData";
@@ -22,10 +22,8 @@ function getDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
-/** `locale` selects the language of `City.countryName`. */
 export async function findNearestCity(
   coordinates: Coordinates,
-  locale: InterfaceLocaleTag = DEFAULT_LOCALE_TAG,
 ): Promise<{ city: City; distanceKm: number }> {
   const data = await loadCityData();
   const { count, lats, lngs } = data.cities;
@@ -42,7 +40,7 @@ export async function findNearestCity(
     }
   }
   return {
-    city: getItem(readCities(data, [nearestIndex], locale), 0),
+    city: getItem(readCities(data, [nearestIndex], DEFAULT_LOCALE_TAG), 0),
     distanceKm: nearestDistanceKm,
   };
 }

@@ -4,7 +4,7 @@ import { readNumber } from "./numberColumn";
 /** A shorter prefix starts the name of most countries in one language or another. */
 const MIN_TRANSLATED_PREFIX_LENGTH = 4;
 
-export function matchesCountry(country: CityData["countries"][number], qualifier: string): boolean {
+function matchesCountry(country: CityData["countries"][number], qualifier: string): boolean {
   const prefix = `${KEY_SEPARATOR}${qualifier}`;
   const isShort = qualifier.length < MIN_TRANSLATED_PREFIX_LENGTH;
   return (

@@ -1,5 +1,5 @@
 import type { PrayerConfig, PrayerTimeName } from "../../models/PrayerConfig";
-import { listDates } from "../time/localDate";
+import { listMonthDates } from "../time/calendarMonth";
 import { toLocalTime } from "../time/zonedTime";
 import { computePrayerDay, type PrayerDay } from "./computePrayerDay";
 import { getHijriDate, type HijriDate } from "./hijriDate";
@@ -12,14 +12,9 @@ export interface MonthTableRow extends PrayerDay {
   localTimes: Record<PrayerTimeName, string>;
 }
 
-const MAX_MONTH_DAY_COUNT = 31;
-
 /** Returns one row for each day of `month`, which is YYYY-MM. */
 export function computeMonthTable(config: PrayerConfig, month: string): MonthTableRow[] {
-  const dates = listDates(`${month}-01`, MAX_MONTH_DAY_COUNT).filter((date) =>
-    date.startsWith(month),
-  );
-  return dates.map((date) => {
+  return listMonthDates(month).map((date) => {
     const day = computePrayerDay(config, date);
     const localTimes = mapTimeNames((name) =>
       toLocalTime(day.times[name], config.location.timeZone),

@@ -7,8 +7,4 @@ describe("listCountries", () => {
       { code: "EG", name: "Ägypten" },
     ]);
   });
-
-  it.each(["agyp", "Egypt", "مصر"])("filters by %j", async (query) => {
-    expect(await listCountries("de", query)).toEqual([{ code: "EG", name: "Ägypten" }]);
-  });
 });

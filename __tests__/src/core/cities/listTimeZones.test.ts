@@ -10,10 +10,4 @@ describe("listTimeZones", () => {
       "Africa/Abidjan",
     ]);
   });
-
-  it("filters by a part of the id", async () => {
-    expect(await listTimeZones("MY", "new york")).toEqual([
-      { id: "America/New_York", countryCodes: ["US"] },
-    ]);
-  });
 });

@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import { useCallback, useState } from "react";
 
 import { interfaceLocaleAtom } from "../../../atoms/localization";
-import { preloadCities } from "../../../core/cities/loadCityData";
+import { loadCityData } from "../../../core/cities/loadCityData";
 import { searchCities } from "../../../core/cities/searchCities";
 import { createCityLocation } from "../../../core/prayer/createLocation";
 import { type AsyncData, useAsyncData } from "../../../hooks/useAsyncData";
@@ -25,7 +25,8 @@ export function useCitySearch(): CitySearch {
   const [query, setQuery] = useState("");
 
   const loadResults = useCallback(async () => {
-    await preloadCities();
+    // The blank query loads the data, so that the first keystroke does not wait for it.
+    await loadCityData();
     return query.trim() === "" ? null : searchCities(query, locale);
   }, [locale, query]);
 
