@@ -133,6 +133,16 @@ describe("typed coordinates", () => {
     expect(getStoredPrayerConfig(app).location).toMatchObject(location);
   });
 
+  it("accepts a pair that is pasted over stored coordinates", async () => {
+    const app = await openCitySearch(buildPrayerConfig("oslo"));
+    await app.press("Enter coordinates");
+
+    await app.typeText("Latitude", "21.42, 39.83");
+    await app.press("Save");
+
+    expect(getStoredPrayerConfig(app).location).toMatchObject({ lat: 21.42, lng: 39.83 });
+  });
+
   it("asks before it discards the input", async () => {
     const app = await typeCoordinates("59.91", "");
 

@@ -75,6 +75,7 @@ export function useCalibrationForm(config: PrayerConfig): CalibrationForm {
   }
 
   async function submitForm(): Promise<boolean> {
+    showMessage(null);
     if (result.isOk) return saveConfig(result.config);
     const [error] = fieldErrors;
     if (error === undefined) return true;

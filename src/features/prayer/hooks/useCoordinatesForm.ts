@@ -62,6 +62,15 @@ export function useCoordinatesForm(): CoordinatesForm {
     return describeCoordinatesError(t, parsed.cause, axis);
   }
 
+  function changeText(axis: Axis, text: string): void {
+    const otherAxis = axis === "lat" ? "lng" : "lat";
+    // A pasted pair replaces the stored value in the other field, but never text that was typed.
+    const replacesOtherText =
+      texts[otherAxis] === initialTexts[otherAxis] && parseCoordinates(text).isOk;
+    const otherText = replacesOtherText ? "" : texts[otherAxis];
+    setTexts({ ...texts, [axis]: text, [otherAxis]: otherText });
+  }
+
   async function submitForm(): Promise<boolean> {
     setIsSubmitted(true);
     if (!parsed.isOk || resolved.data === null) return false;
@@ -78,7 +87,7 @@ export function useCoordinatesForm(): CoordinatesForm {
       texts.lng !== initialTexts.lng ||
       override !== initialLocation,
     getErrorMessage,
-    changeText: (axis, text) => setTexts((current) => ({ ...current, [axis]: text })),
+    changeText,
     setOverride,
     submitForm,
   };

@@ -16,8 +16,14 @@ interface PrayerConfigActions {
   saveLocation: (location: PrayerLocation) => Promise<boolean>;
 }
 
-function hasOffsets(config: PrayerConfig | null): boolean {
-  return config !== null && listAdjustedTimeNames(config).length > 0;
+function hasOffsets(config: PrayerConfig): boolean {
+  return listAdjustedTimeNames(config).length > 0;
+}
+
+/** Keeps the reminders and the suhoor offset, which the user may have changed since `previous`. */
+function restoreCalculation(previous: PrayerConfig, current: PrayerConfig | null): PrayerConfig {
+  const { reminders, suhoorOffsetMin } = current ?? previous;
+  return { ...previous, reminders, suhoorOffsetMin };
 }
 
 export function usePrayerConfigActions(): PrayerConfigActions {
@@ -30,12 +36,13 @@ export function usePrayerConfigActions(): PrayerConfigActions {
     const previous = store.get(prayerConfigAtom);
     const writeConfig = (services: Services): Promise<void> =>
       prayerConfigAtom.update(services, () => config);
-    const clearsOffsets = hasOffsets(previous) && !hasOffsets(config);
+    const clearsOffsets = previous !== null && hasOffsets(previous) && !hasOffsets(config);
     if (!clearsOffsets) return runAction(writeConfig);
 
     return runUndoableAction({
       apply: writeConfig,
-      undo: (services) => prayerConfigAtom.update(services, () => previous),
+      undo: (services) =>
+        prayerConfigAtom.update(services, (current) => restoreCalculation(previous, current)),
       confirmationText: t("prayerCalibration.cleared"),
     });
   }
