@@ -1,6 +1,6 @@
 import type { AppDependencies } from "../../src/core/platform/AppDependencies";
 import type { Notifier, ScheduledAlarm } from "../../src/core/platform/Notifier";
-import { getDueMs } from "../simulation/createSimulatedAlarmSystem";
+import { getDueMs } from "../simulation/getDueMs";
 
 const RING_DELAY_MS = 2_000;
 

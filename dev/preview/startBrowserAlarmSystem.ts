@@ -1,10 +1,10 @@
 import type { AppDependencies } from "../../src/core/platform/AppDependencies";
 import {
   type AlarmSystemState,
-  type AudibleTone,
   createSimulatedAlarmSystem,
   type SimulatedAlarmSystem,
 } from "../simulation/createSimulatedAlarmSystem";
+import type { AudibleTone } from "../simulation/createSimulatedRinger";
 import { getSoundUrl } from "./browserAudio";
 import { readHostState, writeHostState } from "./hostStorage";
 

@@ -1,4 +1,4 @@
-import { applyLayoutDirection, formatterAtom, loadInterfaceLanguage } from "../atoms/localization";
+import { applyLayoutDirection, formatterAtom } from "../atoms/localization";
 import { refreshApp } from "../atoms/refreshApp";
 import type { Services } from "../atoms/Services";
 import { userSettingsAtom } from "../atoms/settings";
@@ -6,6 +6,8 @@ import { quarantinedKeysAtom } from "../atoms/storageStatus";
 import { isForegroundAtom, refreshSystemSettings } from "../atoms/system";
 import type { Unsubscribe } from "../core/platform/events";
 import type { Feature } from "../features/Feature";
+import { loadStoredData } from "./loadStoredData";
+import { watchScheduleValidity } from "./watchScheduleValidity";
 
 /** The app without its interface. */
 export interface Runtime {
@@ -17,23 +19,13 @@ export interface Runtime {
 }
 
 export function createRuntime(services: Services, features: Feature[]): Runtime {
-  const { documents, lifecycle, logError, store, storedAtoms } = services;
+  const { lifecycle, logError, store } = services;
   const subscriptions: Unsubscribe[] = [];
   let loading: Promise<void> | undefined;
   let starting: Promise<void> | undefined;
 
-  async function loadQuarantinedKeys(): Promise<void> {
-    try {
-      store.set(quarantinedKeysAtom, await documents.listQuarantinedKeys());
-    } catch (error) {
-      logError("Listing the quarantined keys failed", error);
-    }
-  }
-
   async function loadData(): Promise<void> {
-    refreshSystemSettings(services);
-    await Promise.all(storedAtoms.map((storedAtom) => storedAtom.hydrate(services)));
-    await Promise.all([loadQuarantinedKeys(), loadInterfaceLanguage(services)]);
+    await loadStoredData(services);
 
     const sourceInputs = features
       .flatMap((feature) => feature.scheduleSources ?? [])
@@ -65,32 +57,43 @@ export function createRuntime(services: Services, features: Feature[]): Runtime 
     );
   }
 
+  async function refreshSchedule(): Promise<void> {
+    await (loading ??= loadData());
+    await refreshFeatures();
+    await refreshApp(services);
+  }
+
+  /** A new direction reloads the app, which would interrupt a ring. */
+  function applyLayoutDirectionUnlessRinging(): void {
+    const isRinging = features.some(({ overlay }) => overlay && store.get(overlay.isVisibleAtom));
+    if (!isRinging) applyLayoutDirection(services);
+  }
+
   async function handleForegroundChange(isForeground: boolean): Promise<void> {
     store.set(isForegroundAtom, isForeground);
     void refreshFeatures();
     if (!isForeground) return;
     await refreshApp(services);
-    applyLayoutDirection(services);
+    applyLayoutDirectionUnlessRinging();
   }
 
   async function startFeatures(): Promise<void> {
     await (loading ??= loadData());
     // The data may have been loaded by a headless task, long before the interface opened.
     refreshSystemSettings(services);
-    subscriptions.push(lifecycle.addForegroundListener(handleForegroundChange));
+    subscriptions.push(
+      lifecycle.addForegroundListener(handleForegroundChange),
+      watchScheduleValidity(services, refreshSchedule),
+    );
     void refreshFeatures();
     await Promise.all(features.map(startFeature));
-    applyLayoutDirection(services);
+    applyLayoutDirectionUnlessRinging();
     void refreshApp(services);
   }
 
   return {
     start: () => (starting ??= startFeatures()),
-    async syncSchedule() {
-      await (loading ??= loadData());
-      await refreshFeatures();
-      await refreshApp(services);
-    },
+    syncSchedule: refreshSchedule,
     stop: () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -58,10 +58,20 @@ export const formatterAtom = atom((get) =>
   }),
 );
 
-export async function loadInterfaceLanguage({ store }: Pick<Services, "store">): Promise<void> {
+/** After a failure the previous language stays, so that the app still starts and rings. */
+export async function loadInterfaceLanguage({
+  logError,
+  store,
+}: Pick<Services, "logError" | "store">): Promise<void> {
   const locale = store.get(interfaceLocaleAtom);
   if (locale === store.get(loadedLanguageAtom).locale) return;
-  store.set(loadedLanguageAtom, { locale, translation: await loadTranslation(locale) });
+  try {
+    const translation = await loadTranslation(locale);
+    const isStillSelected = locale === store.get(interfaceLocaleAtom);
+    if (isStillSelected) store.set(loadedLanguageAtom, { locale, translation });
+  } catch (error) {
+    logError(`Loading the translation of locale "${locale}" failed`, error);
+  }
 }
 
 /** Reloads the app if the interface language has the other direction. Await pending writes first. */

@@ -4,23 +4,24 @@ import { defineDocument } from "../core/storage/documents";
 import { installationSchema } from "../models/Installation";
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from "../models/Settings";
 import type { Services } from "./Services";
-import { unreadableKeysAtom } from "./storageStatus";
 import { createStoredAtom } from "./storedAtom";
 
+/** Lost settings mean neither a new user nor consent to send a call to the server. */
+const FALLBACK_SETTINGS: Settings = {
+  ...DEFAULT_SETTINGS,
+  keepCallsOffline: true,
+  onboardingStep: "done",
+};
+
 export const userSettingsAtom = createStoredAtom(
-  defineDocument("settings", settingsSchema, DEFAULT_SETTINGS),
+  defineDocument("settings", settingsSchema, DEFAULT_SETTINGS, FALLBACK_SETTINGS),
 );
 
 export const installationAtom = createStoredAtom(
   defineDocument("installation", installationSchema.nullable(), null),
 );
 
-/** Unreadable settings do not mean a new user, so they lead to Home, which reports the failure. */
-export const isOnboardedAtom = atom(
-  (get) =>
-    get(userSettingsAtom).onboardingStep === "done" ||
-    get(unreadableKeysAtom).includes(userSettingsAtom.key),
-);
+export const isOnboardedAtom = atom((get) => get(userSettingsAtom).onboardingStep === "done");
 
 export function changeSettings(services: Services, changes: Partial<Settings>): Promise<void> {
   return userSettingsAtom.update(services, (settings) => ({ ...settings, ...changes }));

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-/** Keys whose last read failed. Their atoms hold defaults, so writing them is refused. */
+/** Keys whose last read failed. Their atoms hold fallback values, so writing them is refused. */
 export const unreadableKeysAtom = atom<string[]>([]);
 
 /** Keys that have invalid records in quarantine. */

@@ -13,7 +13,7 @@ interface StorageServices extends Pick<AppDependencies, "logError"> {
 /** The operations of a stored atom that do not depend on the type of its value. */
 export interface AnyStoredAtom extends Atom<unknown> {
   key: string;
-  /** Loads the stored value. A failure is reported through `unreadableKeysAtom`. */
+  /** Loads the stored value, once. A failure is reported through `unreadableKeysAtom`. */
   hydrate(services: StorageServices): Promise<void>;
   /** Removes the stored value and restores the default. */
   erase(services: StorageServices): Promise<void>;
@@ -26,22 +26,29 @@ export interface StoredAtom<T> extends Atom<T>, Omit<AnyStoredAtom, keyof Atom<u
 
 /** Creates a synchronous, read-only atom that mirrors one storage key. */
 export function createStoredAtom<T>(document: DocumentDefinition<T>): StoredAtom<T> {
-  const { key, defaultValue } = document;
+  const { key, defaultValue, fallbackValue } = document;
   const currentAtom: PrimitiveAtom<T> = atom(defaultValue);
   const committedAtom: PrimitiveAtom<T> = atom(defaultValue);
+  const isLoadedAtom = atom(false);
 
   function setLoadedValue({ store }: StorageServices, value: T): void {
+    store.set(isLoadedAtom, true);
     store.set(committedAtom, value);
     store.set(currentAtom, value);
     store.set(unreadableKeysAtom, (keys) => keys.filter((other) => other !== key));
   }
 
   async function hydrate(services: StorageServices): Promise<void> {
+    const { documents, logError, store } = services;
+    // Retries can overlap. Once one has succeeded, a later result may be older than the atom.
     try {
-      setLoadedValue(services, await services.documents.read(document));
+      const value = await documents.read(document);
+      if (!store.get(isLoadedAtom)) setLoadedValue(services, value);
     } catch (error) {
-      services.logError(`Reading key "${key}" failed`, error);
-      services.store.set(unreadableKeysAtom, (keys) => [...new Set([...keys, key])]);
+      logError(`Reading key "${key}" failed`, error);
+      if (store.get(isLoadedAtom)) return;
+      store.set(unreadableKeysAtom, (keys) => [...new Set([...keys, key])]);
+      store.set(currentAtom, fallbackValue);
     }
   }
 

@@ -8,7 +8,7 @@ export const systemUses24HourClockAtom = atom(true);
 export const systemLanguageTagsAtom = atom<string[]>([]);
 export const isForegroundAtom = atom(false);
 
-/** Copies the phone's settings into atoms. They can change whenever the app is in the background. */
+/** Copies the phone's settings into atoms. They can change at any time. */
 export function refreshSystemSettings({ clock, deviceLocale, lifecycle, store }: Services): void {
   store.set(timeZoneAtom, clock.getTimeZone());
   store.set(firstWeekdayAtom, deviceLocale.getFirstWeekday());

@@ -30,7 +30,7 @@ export interface Feature {
   /** Loaded before the first render and before planning. */
   storedAtoms?: AnyStoredAtom[];
   scheduleSources?: ScheduleSource[];
-  /** Runs at launch, at each foreground change, and in Android's headless task. */
+  /** Runs at launch, at each foreground or clock change, and in Android's headless task. */
   refresh?: (services: Services) => Promise<void>;
   /** Runs once, when the interface first opens. The first render waits for it. */
   start?: (services: Services) => Unsubscribe | Promise<Unsubscribe | undefined>;

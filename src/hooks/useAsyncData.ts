@@ -9,8 +9,14 @@ export interface AsyncData<T> {
   retry: () => void;
 }
 
-/** Runs `loadData`, which must be memoized, whenever it changes. Outdated results are ignored. */
-export function useAsyncData<T>(loadData: () => Promise<T>): AsyncData<T> {
+/**
+ * Runs `loadData`, which must be memoized, whenever it changes or `isEnabled` becomes true.
+ * Outdated results are ignored.
+ */
+export function useAsyncData<T>(
+  loadData: () => Promise<T>,
+  { isEnabled } = { isEnabled: true },
+): AsyncData<T> {
   const { logError } = useServices();
   const [retryCount, retry] = useReducer((count: number) => count + 1, 0);
   const [result, setResult] = useState<Omit<AsyncData<T>, "retry">>({
@@ -19,6 +25,7 @@ export function useAsyncData<T>(loadData: () => Promise<T>): AsyncData<T> {
   });
 
   useEffect(() => {
+    if (!isEnabled) return undefined;
     let isCurrent = true;
     loadData().then(
       (data) => {
@@ -32,7 +39,7 @@ export function useAsyncData<T>(loadData: () => Promise<T>): AsyncData<T> {
     return () => {
       isCurrent = false;
     };
-  }, [loadData, logError, retryCount]);
+  }, [isEnabled, loadData, logError, retryCount]);
 
   return { ...result, retry };
 }

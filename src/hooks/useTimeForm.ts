@@ -18,11 +18,10 @@ export interface TimeForm<Values> {
 
 /** Holds the values of a form that has a `TimeField`. */
 export function useTimeForm<Values extends { time: string }>(
-  createValues: () => Values,
+  initialValues: Values,
 ): TimeForm<Values> {
   const { t } = useTranslation();
   const uses24HourClock = useAtomValue(uses24HourClockAtom);
-  const [initialValues] = useState(createValues);
   const [values, setValues] = useState(initialValues);
   const [typedDraft, setTypedDraft] = useState<TimeDraft | null>(null);
 

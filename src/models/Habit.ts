@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { labelSchema, timeOfDaySchema, weekdaysSchema } from "./primitives";
+import { EVERY_DAY, labelSchema, timeOfDaySchema, weekdaysSchema } from "./primitives";
 
 export const MAX_HABIT_COUNT = 30;
 
@@ -15,5 +15,5 @@ export const habitSchema = z.object({
 export type Habit = z.infer<typeof habitSchema>;
 
 export function createDefaultHabit(id: string): Habit {
-  return { id, label: "", time: "09:00", days: [0, 1, 2, 3, 4, 5, 6], enabled: true };
+  return { id, label: "", time: "09:00", days: EVERY_DAY, enabled: true };
 }

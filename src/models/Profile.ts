@@ -54,3 +54,7 @@ export const BUILT_IN_PROFILES: Profile[] = [
     },
   },
 ];
+
+export function createCustomProfile(id: string): Profile {
+  return { id, kind: "custom", name: "", active: false, template: DEFAULT_ALARM_TEMPLATE };
+}

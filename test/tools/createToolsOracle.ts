@@ -22,10 +22,15 @@ export function createToolsOracle(clock: Clock) {
   const habits = new Map<string, Habit>();
   /** Occurrence ids. A timer's is cut before its deadline id, so it appears once for each ring. */
   const firedIds: string[] = [];
-  let lastLocalFiringMs = -Infinity;
+  /** The events and reminders that must not fire again. */
+  const dueAtMsByFiredId = new Map<string, number>();
 
-  function isDue({ date, time }: { date: string; time: string }) {
-    return toEpochMs(date, time, clock.getTimeZone()) <= clock.getNowMs();
+  function getDueMs({ date, time }: { date: string; time: string }) {
+    return toEpochMs(date, time, clock.getTimeZone());
+  }
+
+  function isDue(occurrence: { date: string; time: string }) {
+    return getDueMs(occurrence) <= clock.getNowMs();
   }
 
   function listLocalOccurrences() {
@@ -43,6 +48,13 @@ export function createToolsOracle(clock: Clock) {
     return [...reminders, ...rings];
   }
 
+  /** By contract, an occurrence fires again if the clock is set back to over a minute before it. */
+  function revokePrematureFirings() {
+    for (const [id, dueAtMs] of dueAtMsByFiredId) {
+      if (dueAtMs > clock.getNowMs() + MINUTE_MS) dueAtMsByFiredId.delete(id);
+    }
+  }
+
   function advanceTimers(elapsedMs: number) {
     for (const [id, timer] of timers) {
       if (!timer.isRunning) continue;
@@ -57,8 +69,6 @@ export function createToolsOracle(clock: Clock) {
     events,
     habits,
     firedIds,
-    /** By contract, an event or reminder fires again if the clock is set back to before it. */
-    wouldRepeatOccurrence: (deltaMs: number) => clock.getNowMs() + deltaMs < lastLocalFiringMs,
     applyTimerCommand(id: string, command: TimerCommand) {
       const timer = timers.get(id);
       if (timer === undefined) return;
@@ -74,11 +84,14 @@ export function createToolsOracle(clock: Clock) {
     /** Runs `changeClock`, during which `elapsedMs` of real time pass. */
     observeClockChange(elapsedMs: number, changeClock: () => void) {
       const pending = listLocalOccurrences().filter(
-        (occurrence) => !isDue(occurrence) && !firedIds.includes(occurrence.id),
+        (occurrence) => !isDue(occurrence) && !dueAtMsByFiredId.has(occurrence.id),
       );
       changeClock();
-      firedIds.push(...pending.filter(isDue).map(({ id }) => id));
-      if (pending.some(isDue)) lastLocalFiringMs = clock.getNowMs();
+      revokePrematureFirings();
+      for (const occurrence of pending.filter(isDue)) {
+        firedIds.push(occurrence.id);
+        dueAtMsByFiredId.set(occurrence.id, getDueMs(occurrence));
+      }
       advanceTimers(elapsedMs);
     },
   };

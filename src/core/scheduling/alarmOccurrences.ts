@@ -2,11 +2,14 @@ import type { Alarm } from "../../models/Alarm";
 import type { PrayerConfig } from "../../models/PrayerConfig";
 import type { Occurrence } from "../platform/Notifier";
 import { computePrayerTimes } from "../prayer/computePrayerTimes";
-import { MINUTE_MS } from "../time/units";
+import { HOUR_MS, MINUTE_MS } from "../time/units";
 import { toEpochMs } from "../time/zonedTime";
-import { getRungOccurrenceId } from "./getRungOccurrenceId";
+import { createRepeatOccurrence, hasRung } from "./lastRing";
 import { listMatchingDates, listUpcomingDates, type PlanningWindow } from "./planningWindow";
 import { createLocalOccurrence, createScheduledAlarmId } from "./scheduleIds";
+
+/** Only the date line repeats a local time this much later. The sleeper then needs a second ring. */
+const MIN_REPEAT_DELAY_MS = 12 * HOUR_MS;
 
 export interface AlarmCalendar {
   window: PlanningWindow;
@@ -46,13 +49,29 @@ function listFixedTimeOccurrences(alarm: Alarm, { window }: AlarmCalendar): Date
   }));
 }
 
-/** Lists what the alarm's time and days allow, whatever its switch, date and skip. */
-export function listCandidateOccurrences(alarm: Alarm, calendar: AlarmCalendar): DatedOccurrence[] {
-  const candidates = alarm.isFajr
+/** Lists the upcoming occurrences of the alarm's time and days. */
+export function listRuleOccurrences(alarm: Alarm, calendar: AlarmCalendar): DatedOccurrence[] {
+  return alarm.isFajr
     ? listFajrOccurrences(alarm, calendar)
     : listFixedTimeOccurrences(alarm, calendar);
-  const rungId = getRungOccurrenceId(alarm.lastRing, calendar.window.nowMs);
-  return candidates[0]?.occurrence.id === rungId ? candidates.slice(1) : candidates;
+}
+
+/** Omits the first of `ruleOccurrences` if it has rung, unless it must ring again. */
+export function applyLastRing(
+  { days, lastRing }: Alarm,
+  ruleOccurrences: DatedOccurrence[],
+  { nowMs, timeZone }: PlanningWindow,
+): DatedOccurrence[] {
+  const [first] = ruleOccurrences;
+  if (!first || !lastRing || !hasRung(first.occurrence, lastRing, nowMs)) return ruleOccurrences;
+
+  const laterOccurrences = ruleOccurrences.slice(1);
+  const delayMs = getOccurrenceEpochMs(first.occurrence, timeZone) - lastRing.dueAtMs;
+  const isDateRepeated = days.length > 0 && delayMs >= MIN_REPEAT_DELAY_MS;
+  if (!isDateRepeated && !lastRing.isRepeatRequested) return laterOccurrences;
+
+  const occurrence = createRepeatOccurrence(first.occurrence, lastRing);
+  return [{ ...first, occurrence }, ...laterOccurrences];
 }
 
 export function isRingingOnDate(alarm: Alarm, date: string): boolean {
@@ -65,10 +84,4 @@ export function getOccurrenceEpochMs(occurrence: Occurrence, timeZone: string): 
   if ("epochMs" in occurrence) return occurrence.epochMs;
   const { localDateTime } = occurrence;
   return toEpochMs(localDateTime.slice(0, 10), localDateTime.slice(11), timeZone);
-}
-
-/** Switches `alarm` on: clears its skip and, if it is one-time, stores its next date. */
-export function armAlarm(alarm: Alarm, calendar: AlarmCalendar): Alarm {
-  const [next] = alarm.days.length === 0 ? listCandidateOccurrences(alarm, calendar) : [];
-  return { ...alarm, enabled: true, skippedDate: null, date: next?.date ?? null };
 }

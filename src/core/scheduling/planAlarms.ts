@@ -1,8 +1,8 @@
 import type { Alarm } from "../../models/Alarm";
 import type { PrayerConfig } from "../../models/PrayerConfig";
 import type { ScheduledAlarm } from "../platform/Notifier";
-import { splitTime } from "../time/timeDraft";
-import { isRingingOnDate, listCandidateOccurrences } from "./alarmOccurrences";
+import { splitTime } from "../time/localTime";
+import { applyLastRing, isRingingOnDate, listRuleOccurrences } from "./alarmOccurrences";
 import type { PlanContext } from "./planContext";
 import { createScheduledAlarmId } from "./scheduleIds";
 import { createWakeStages } from "./soundStages";
@@ -20,13 +20,16 @@ export function planAlarms(
   return alarms
     .filter(({ enabled }) => enabled)
     .flatMap((alarm) => {
-      const candidates = listCandidateOccurrences(alarm, { window, prayerConfig });
-      const occurrences = candidates
+      const ruleOccurrences = listRuleOccurrences(alarm, { window, prayerConfig });
+      const occurrences = applyLastRing(alarm, ruleOccurrences, window)
         .filter(({ date }) => isRingingOnDate(alarm, date))
         .map(({ occurrence }) => occurrence);
       if (occurrences.length === 0) return [];
 
-      const isPlainWeekly = !alarm.isFajr && occurrences.length === candidates.length;
+      const isPlainWeekly =
+        !alarm.isFajr &&
+        occurrences.length === ruleOccurrences.length &&
+        occurrences[0] === ruleOccurrences[0]?.occurrence;
       return {
         id: createScheduledAlarmId("alarm", alarm.id),
         kind: "alarm",

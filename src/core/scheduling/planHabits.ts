@@ -1,6 +1,6 @@
 import type { Habit } from "../../models/Habit";
 import type { ScheduledAlarm } from "../platform/Notifier";
-import { splitTime } from "../time/timeDraft";
+import { splitTime } from "../time/localTime";
 import { getHabitTitle } from "../tools/titles";
 import type { PlanContext } from "./planContext";
 import { listUpcomingDates } from "./planningWindow";

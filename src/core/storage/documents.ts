@@ -3,7 +3,10 @@ import type { z } from "zod";
 /** Describes what one storage key holds. */
 export interface DocumentDefinition<T> {
   key: string;
+  /** The value of a key that is not stored. */
   defaultValue: T;
+  /** Stands in for a stored value that is damaged or unreadable. */
+  fallbackValue: T;
   parse(data: unknown): { value: T; invalidRecords: unknown[] };
 }
 
@@ -12,13 +15,15 @@ export function defineDocument<T>(
   key: string,
   schema: z.ZodType<T>,
   defaultValue: NoInfer<T>,
+  fallbackValue: NoInfer<T> = defaultValue,
 ): DocumentDefinition<T> {
   return {
     key,
     defaultValue,
+    fallbackValue,
     parse(data) {
       const result = schema.safeParse(data);
-      if (!result.success) return { value: defaultValue, invalidRecords: [data] };
+      if (!result.success) return { value: fallbackValue, invalidRecords: [data] };
       return { value: result.data, invalidRecords: [] };
     },
   };
@@ -32,6 +37,7 @@ export function defineCollection<T>(
   return {
     key,
     defaultValue: [],
+    fallbackValue: [],
     parse(data) {
       if (!Array.isArray(data)) return { value: [], invalidRecords: [data] };
 

@@ -24,7 +24,7 @@ export function deserializeDocument<T>(
   text: string,
 ): { value: T; invalidRecords: unknown[] } {
   const envelope = parseEnvelope(text);
-  if (envelope === null) return { value: document.defaultValue, invalidRecords: [text] };
+  if (envelope === null) return { value: document.fallbackValue, invalidRecords: [text] };
   if (envelope.version !== FORMAT_VERSION) {
     throw new RangeError(
       `version of key "${document.key}" must be ${FORMAT_VERSION}, received ${envelope.version}`,

@@ -1,6 +1,8 @@
 import { normalizeDigits } from "@wakeline/common/text/normalizeDigits";
 
-const MINUTES_PER_DAY = 24 * 60;
+import { joinTime, splitTime } from "./localTime";
+
+export { addMinutesToTime } from "./localTime";
 
 /** A time as it is typed. `period` is null on a 24-hour clock. */
 export interface TimeDraft {
@@ -21,21 +23,6 @@ const MINUTE_RANGE: FieldRange = { field: "minute", min: 0, max: 59 };
 
 type TimeDraftResult =
   { time: string; violatedRange: null } | { time: null; violatedRange: FieldRange };
-
-function joinTime(hour: number, minute: number): string {
-  return [hour, minute].map((value) => String(value).padStart(2, "0")).join(":");
-}
-
-export function splitTime(time: string): { hour: number; minute: number } {
-  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
-}
-
-/** Wraps around midnight. */
-export function addMinutesToTime(time: string, minuteCount: number): string {
-  const { hour, minute } = splitTime(time);
-  const minuteOfDay = (hour * 60 + minute + minuteCount + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return joinTime(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
-}
 
 export function createTimeDraft(
   time: string,

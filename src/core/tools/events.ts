@@ -1,10 +1,10 @@
 import type { OneOffEvent } from "../../models/OneOffEvent";
 import type { LocalOccurrence } from "../platform/Notifier";
-import { getRungOccurrenceId } from "../scheduling/getRungOccurrenceId";
+import { hasRung } from "../scheduling/lastRing";
 import type { PlanningWindow } from "../scheduling/planningWindow";
 import { createLocalOccurrence, createScheduledAlarmId } from "../scheduling/scheduleIds";
 import { addDaysToDate } from "../time/localDate";
-import { addMinutesToTime, splitTime } from "../time/timeDraft";
+import { addMinutesToTime, compareTimes, splitTime } from "../time/localTime";
 import { toLocalTime } from "../time/zonedTime";
 
 /** Returns an event at the next full hour. */
@@ -23,14 +23,13 @@ export function getEventOccurrence({ id, date, time }: OneOffEvent): LocalOccurr
 }
 
 export function isEventUpcoming(event: OneOffEvent, window: PlanningWindow): boolean {
-  return (
-    getEventOccurrence(event).id !== getRungOccurrenceId(event.lastRing, window.nowMs) &&
-    window.isUpcoming(event.date, event.time)
-  );
+  const { date, time, lastRing } = event;
+  if (lastRing !== null && hasRung(getEventOccurrence(event), lastRing, window.nowMs)) return false;
+  return window.isUpcoming(date, time);
 }
 
-function getWallClockMs({ date, time }: OneOffEvent): number {
-  return Date.parse(`${date}T${time}:00Z`);
+function compareEvents(left: OneOffEvent, right: OneOffEvent): number {
+  return Date.parse(left.date) - Date.parse(right.date) || compareTimes(left.time, right.time);
 }
 
 /** Each list starts with the event that is nearest to now. */
@@ -38,7 +37,7 @@ export function partitionEvents(
   events: OneOffEvent[],
   window: PlanningWindow,
 ): Record<"upcoming" | "past", OneOffEvent[]> {
-  const sorted = [...events].sort((left, right) => getWallClockMs(left) - getWallClockMs(right));
+  const sorted = [...events].sort(compareEvents);
   const upcoming = sorted.filter((event) => isEventUpcoming(event, window));
   return { upcoming, past: sorted.filter((event) => !upcoming.includes(event)).reverse() };
 }

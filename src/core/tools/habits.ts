@@ -1,8 +1,9 @@
 import type { Habit } from "../../models/Habit";
 import type { PlanningWindow } from "../scheduling/planningWindow";
+import { compareTimes } from "../time/localTime";
 
 export function sortHabits(habits: Habit[]): Habit[] {
-  return [...habits].sort((left, right) => left.time.localeCompare(right.time));
+  return [...habits].sort((left, right) => compareTimes(left.time, right.time));
 }
 
 /** Returns the habit that reminds first, with the date on which it does. */

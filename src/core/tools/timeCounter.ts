@@ -1,15 +1,6 @@
 import type { ClockReading } from "../../models/ClockReading";
 import type { TimeCounter } from "../../models/TimeCounter";
-import { SECOND_MS } from "../time/units";
-
-/** The two clocks are read one after the other and drift apart, so they never agree exactly. */
-const CLOCK_CHANGE_THRESHOLD_MS = SECOND_MS;
-
-function measureIntervalMs(start: ClockReading, end: ClockReading): number {
-  if (start.bootId === end.bootId) return Math.max(0, end.monotonicMs - start.monotonicMs);
-  // Only the wall clock spans a reboot. If it was set back, the uptime is still a lower bound.
-  return Math.max(end.epochMs - start.epochMs, end.monotonicMs);
-}
+import { hasClockChanged, measureIntervalMs } from "../time/clockReadings";
 
 export function measureElapsedMs(
   { accumulatedMs, runningSince }: TimeCounter,
@@ -32,10 +23,6 @@ export function pauseCounter<T extends TimeCounter>(counter: T, now: ClockReadin
  */
 export function rebaseCounter<T extends TimeCounter>(counter: T, now: ClockReading): T {
   const { runningSince } = counter;
-  if (runningSince === null) return counter;
-
-  const clockChangeMs = now.epochMs - runningSince.epochMs - measureIntervalMs(runningSince, now);
-  const isStale =
-    runningSince.bootId !== now.bootId || Math.abs(clockChangeMs) >= CLOCK_CHANGE_THRESHOLD_MS;
+  const isStale = runningSince !== null && hasClockChanged(runningSince, now);
   return isStale ? startCounter(counter, now) : counter;
 }

@@ -5,14 +5,13 @@ import { planAlarms } from "../../core/scheduling/planAlarms";
 import type { Feature } from "../Feature";
 import { AlarmEditorScreen } from "./screens/AlarmEditorScreen";
 import { HomeScreen } from "./screens/HomeScreen";
-import { watchFiredOccurrences } from "./services/watchFiredOccurrences";
+import { recordFiredOccurrences } from "./services/recordFiredOccurrences";
 import { watchPrayerConfig } from "./services/watchPrayerConfig";
 
 export { ProofFields } from "./components/ProofFields";
 export { ScheduleFields } from "./components/ScheduleFields";
 export { WakeFields } from "./components/WakeFields";
 export { useNextRingMs } from "./hooks/useAlarmSummaries";
-export { type TemplateForm, useTemplateForm } from "./hooks/useTemplateForm";
 export { switchAlarms } from "./services/alarmActions";
 export { describeWakeOptions, getProfileName } from "./services/alarmTexts";
 export { dismissMissedOccurrences } from "./services/dismissFailures";
@@ -28,6 +27,10 @@ export const alarmsFeature: Feature = {
       plan: (get, context) => planAlarms(get(alarmListAtom), get(prayerConfigAtom), context),
     },
   ],
+  refresh: recordFiredOccurrences,
   start: (services) =>
-    combineSubscriptions([watchFiredOccurrences(services), watchPrayerConfig(services)]),
+    combineSubscriptions([
+      services.ringer.addFiredListener(() => recordFiredOccurrences(services)),
+      watchPrayerConfig(services),
+    ]),
 };

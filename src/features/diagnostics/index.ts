@@ -1,7 +1,7 @@
 import { testAlarmDueAtAtom } from "../../atoms/testAlarm";
 import type { Feature } from "../Feature";
 import { AlarmDiagnosticsScreen } from "./screens/AlarmDiagnosticsScreen";
-import { testAlarmSource } from "./services/testAlarm";
+import { clearStaleTestAlarm, testAlarmSource } from "./services/testAlarm";
 
 export { ReadinessNotice } from "./components/ReadinessNotice";
 
@@ -9,4 +9,5 @@ export const diagnosticsFeature: Feature = {
   stackScreens: { AlarmDiagnostics: AlarmDiagnosticsScreen },
   storedAtoms: [testAlarmDueAtAtom],
   scheduleSources: [testAlarmSource],
+  refresh: clearStaleTestAlarm,
 };

@@ -23,7 +23,7 @@ import { TimerListScreen } from "./screens/TimerListScreen";
 import { ToolRingScreen } from "./screens/ToolRingScreen";
 import { ToolsOverviewScreen } from "./screens/ToolsOverviewScreen";
 import { rebaseRunningCounters } from "./services/counterCommands";
-import { watchToolOccurrences } from "./services/watchToolOccurrences";
+import { refreshToolOccurrences, watchToolOccurrences } from "./services/watchToolOccurrences";
 
 export const toolsFeature: Feature = {
   tabScreens: { Tools: ToolsOverviewScreen },
@@ -66,5 +66,7 @@ export const toolsFeature: Feature = {
     },
   ],
   start: watchToolOccurrences,
-  refresh: rebaseRunningCounters,
+  async refresh(services) {
+    await Promise.all([rebaseRunningCounters(services), refreshToolOccurrences(services)]);
+  },
 };

@@ -1,10 +1,7 @@
 import fc from "fast-check";
 
-import {
-  addMinutesToTime,
-  createTimeDraft,
-  parseTimeDraft,
-} from "../../../../src/core/time/timeDraft";
+import { addMinutesToTime } from "../../../../src/core/time/localTime";
+import { createTimeDraft, parseTimeDraft } from "../../../../src/core/time/timeDraft";
 import { timeOfDaySchema } from "../../../../src/models/primitives";
 
 it.each([

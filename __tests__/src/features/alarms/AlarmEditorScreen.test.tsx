@@ -53,6 +53,17 @@ it.each([
   expect(app.getStoredAlarms()).toEqual([]);
 });
 
+it("withdraws the error message when the corrected form is saved", async () => {
+  const app = await openNewAlarm();
+  await app.typeText("Hour", "25");
+  await app.press("Save");
+
+  await app.typeText("Hour", "5");
+  await app.press("Save");
+
+  expect(screen.queryByText(/enter a number/)).toBeNull();
+});
+
 it("keeps the form when the write fails", async () => {
   const app = await openNewAlarm();
   jest.spyOn(app.phone.storage, "setItem").mockRejectedValue(new Error("disk full"));

@@ -2,14 +2,15 @@ import fc from "fast-check";
 
 import { createRuntime } from "../../../../src/app/createRuntime";
 import { createServices } from "../../../../src/app/createServices";
+import { alarmListAtom } from "../../../../src/atoms/alarms";
+import { deleteListRecord, saveListRecord } from "../../../../src/atoms/recordLists";
 import type { Services } from "../../../../src/atoms/Services";
 import { getWeekday, listDates } from "../../../../src/core/time/localDate";
 import { DAY_MS } from "../../../../src/core/time/units";
 import { toEpochMs, toLocalDate } from "../../../../src/core/time/zonedTime";
 import { alarmsFeature } from "../../../../src/features/alarms";
 import {
-  removeAlarm,
-  saveAlarm,
+  armEditedAlarm,
   setSkippedDate,
   switchAlarms,
 } from "../../../../src/features/alarms/services/alarmActions";
@@ -61,11 +62,12 @@ const step = fc.record({
 });
 
 function runCommand(phone: FakePhone, services: Services, { type, ...values }) {
-  if (type === "save") return saveAlarm(services, buildAlarm(values));
+  if (type === "save")
+    return saveListRecord(services, alarmListAtom, armEditedAlarm(services, buildAlarm(values)));
   if (type === "switch")
     return switchAlarms(services, (alarm) => (alarm.id === values.id ? values.isOn : undefined));
   if (type === "skip") return setSkippedDate(services, values.id, values.date);
-  if (type === "remove") return removeAlarm(services, values.id);
+  if (type === "remove") return deleteListRecord(services, alarmListAtom, values.id);
   if (type === "shiftClock") return phone.clock.shiftWallClock(values.deltaMs);
   phone.clock.timeZone = values.timeZone;
 }
@@ -134,8 +136,11 @@ it("arms exactly the stored alarms' occurrences after any edits, faults and rest
       await process.restartProcess();
       phone.alarmSystem.tick();
 
-      const isUnfired = (occurrenceId: string) =>
-        !phone.alarmSystem.state.firedIds.includes(occurrenceId);
+      // The id of a repeat starts with the id that has fired.
+      const isUnfired = (id: string) =>
+        phone.alarmSystem.state.firings.every(
+          ({ occurrenceId, isRevoked }) => isRevoked || !id.startsWith(occurrenceId),
+        );
       expect(listArmedIds(phone).filter(isUnfired).sort()).toEqual(
         listExpectedIds(phone).filter(isUnfired).sort(),
       );

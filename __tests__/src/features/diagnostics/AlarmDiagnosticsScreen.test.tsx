@@ -42,6 +42,18 @@ it("requests a permission that was never requested", async () => {
   expect(app.phone.permissions.statuses.microphone).toBe("granted");
 });
 
+it("makes one permission request after a double tap", async () => {
+  const app = await renderWithStatuses({ notifications: "undetermined" });
+  const request = jest
+    .spyOn(app.phone.permissions, "request")
+    .mockReturnValue(new Promise(() => {}));
+
+  await app.press("Open settings");
+  await app.press("Open settings");
+
+  expect(request).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   [{ manufacturer: "Xiaomi" }, /allow Autostart/],
   [{ isAlarmBlockedByDoNotDisturb: true }, /Do Not Disturb is silencing/],

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { alarmListAtom } from "../../../atoms/alarms";
 import { prayerConfigAtom } from "../../../atoms/prayer";
-import { snackbarMessageAtom } from "../../../atoms/snackbar";
 import { useFormatter } from "../../../hooks/useFormatter";
+import { useRecordActions } from "../../../hooks/useRecordActions";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useRunUndoableAction } from "../../../hooks/useRunUndoableAction";
 import { useServices } from "../../../hooks/useServices";
-import { type Alarm, MAX_ALARM_COUNT } from "../../../models/Alarm";
-import { reinsertAlarm, removeAlarm, setSkippedDate, switchAlarms } from "../services/alarmActions";
+import type { Alarm } from "../../../models/Alarm";
+import { ALARM_LIST, setSkippedDate, switchAlarms } from "../services/alarmActions";
 
 interface AlarmActions {
   addAlarm: () => void;
@@ -26,12 +25,11 @@ export function useAlarmActions(): AlarmActions {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const runUndoableAction = useRunUndoableAction();
+  const { checkCapacity, deleteRecord } = useRecordActions(ALARM_LIST);
 
   return {
     addAlarm() {
-      if (store.get(alarmListAtom).length < MAX_ALARM_COUNT) navigation.navigate("AlarmEditor", {});
-      else
-        store.set(snackbarMessageAtom, { text: t("common.listFull", { limit: MAX_ALARM_COUNT }) });
+      if (checkCapacity()) navigation.navigate("AlarmEditor", {});
     },
     switchAlarm(alarm, isOn) {
       if (alarm.isFajr && store.get(prayerConfigAtom) === null)
@@ -48,11 +46,6 @@ export function useAlarmActions(): AlarmActions {
         confirmationText: t("alarms.skipped", { day: formatDate(date, "weekdayLong") }),
       }),
     cancelSkip: (alarm) => runAction((services) => setSkippedDate(services, alarm.id, null)),
-    deleteAlarm: (alarm) =>
-      runUndoableAction({
-        apply: (services) => removeAlarm(services, alarm.id),
-        undo: (services) => reinsertAlarm(services, alarm),
-        confirmationText: t("common.deleted"),
-      }),
+    deleteAlarm: deleteRecord,
   };
 }

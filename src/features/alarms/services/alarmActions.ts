@@ -1,12 +1,15 @@
 import { alarmListAtom } from "../../../atoms/alarms";
 import { prayerConfigAtom } from "../../../atoms/prayer";
+import { updateListRecords } from "../../../atoms/recordLists";
 import type { Services } from "../../../atoms/Services";
-import { type AlarmCalendar, armAlarm } from "../../../core/scheduling/alarmOccurrences";
-import { removeRecord, upsertRecord } from "../../../core/storage/records";
-import type { Alarm } from "../../../models/Alarm";
-import { createAlarmCalendar, summarizeAlarm } from "./summarizeAlarm";
+import type { AlarmCalendar } from "../../../core/scheduling/alarmOccurrences";
+import { armAlarm } from "../../../core/scheduling/armAlarm";
+import { type Alarm, MAX_ALARM_COUNT } from "../../../models/Alarm";
+import { createAlarmCalendar, hasNextRing } from "./summarizeAlarm";
 
-function getCurrentCalendar({ clock, store }: Services): AlarmCalendar {
+export const ALARM_LIST = { listAtom: alarmListAtom, limit: MAX_ALARM_COUNT };
+
+export function getCurrentCalendar({ clock, store }: Services): AlarmCalendar {
   return createAlarmCalendar(clock.getNowMs(), clock.getTimeZone(), store.get(prayerConfigAtom));
 }
 
@@ -19,15 +22,13 @@ function hasSameRepeatRule(left: Alarm, right: Alarm): boolean {
   );
 }
 
-/** Stores `edited` and switches it on. A skip survives an edit that leaves the rule unchanged. */
-export function saveAlarm(services: Services, edited: Alarm): Promise<void> {
-  return alarmListAtom.update(services, (alarms) => {
-    // The stored alarm may have rung while the editor was open.
-    const stored = alarms.find(({ id }) => id === edited.id) ?? edited;
-    const armed = armAlarm({ ...edited, lastRing: stored.lastRing }, getCurrentCalendar(services));
-    const keepsSkip = stored.enabled && hasSameRepeatRule(stored, edited);
-    return upsertRecord(alarms, { ...armed, skippedDate: keepsSkip ? stored.skippedDate : null });
-  });
+/** Switches `edited` on, as saving does. A skip survives an edit that leaves the rule unchanged. */
+export function armEditedAlarm(services: Services, edited: Alarm): Alarm {
+  // The stored alarm may have rung while the editor was open.
+  const stored = services.store.get(alarmListAtom).find(({ id }) => id === edited.id) ?? edited;
+  const armed = armAlarm({ ...edited, lastRing: stored.lastRing }, getCurrentCalendar(services));
+  const keepsSkip = stored.enabled && hasSameRepeatRule(stored, edited);
+  return { ...armed, skippedDate: keepsSkip ? stored.skippedDate : null };
 }
 
 /** Sets each alarm's switch to `getIsOn(alarm)`. Undefined leaves that alarm as it is. */
@@ -37,14 +38,12 @@ export function switchAlarms(
 ): Promise<void> {
   const calendar = getCurrentCalendar(services);
 
-  function switchAlarm(alarm: Alarm): Alarm {
+  return updateListRecords(services, alarmListAtom, (alarm) => {
     const isOn = getIsOn(alarm);
     if (isOn === undefined) return alarm;
     if (!isOn) return { ...alarm, enabled: false };
-    return summarizeAlarm(alarm, calendar).nextRing === null ? armAlarm(alarm, calendar) : alarm;
-  }
-
-  return alarmListAtom.update(services, (alarms) => alarms.map(switchAlarm));
+    return hasNextRing(alarm, calendar) ? alarm : armAlarm(alarm, calendar);
+  });
 }
 
 export function setSkippedDate(
@@ -52,15 +51,7 @@ export function setSkippedDate(
   alarmId: string,
   skippedDate: string | null,
 ): Promise<void> {
-  return alarmListAtom.update(services, (alarms) =>
-    alarms.map((alarm) => (alarm.id === alarmId ? { ...alarm, skippedDate } : alarm)),
+  return updateListRecords(services, alarmListAtom, (alarm) =>
+    alarm.id === alarmId ? { ...alarm, skippedDate } : alarm,
   );
-}
-
-export function removeAlarm(services: Services, alarmId: string): Promise<void> {
-  return alarmListAtom.update(services, (alarms) => removeRecord(alarms, alarmId));
-}
-
-export function reinsertAlarm(services: Services, alarm: Alarm): Promise<void> {
-  return alarmListAtom.update(services, (alarms) => upsertRecord(alarms, alarm));
 }

@@ -1,9 +1,10 @@
-import { missedOccurrencesAtom } from "../../../atoms/alarms";
 import type { Services } from "../../../atoms/Services";
 import { quarantinedKeysAtom } from "../../../atoms/storageStatus";
+import { readFiredOccurrences } from "../../../core/scheduling/readFiredOccurrences";
 
-export async function dismissMissedOccurrences({ ringer, store }: Services): Promise<void> {
-  await Promise.all(store.get(missedOccurrencesAtom).map(({ id }) => ringer.stopRinging(id)));
+export async function dismissMissedOccurrences({ ringer }: Services): Promise<void> {
+  const missed = (await readFiredOccurrences(ringer)).filter(({ status }) => status === "missed");
+  await Promise.all(missed.map(({ id }) => ringer.stopRinging(id)));
 }
 
 /** Deletes the damaged records, after which `syncSchedule` cancels their system alarms. */

@@ -1,7 +1,7 @@
 import {
   type AlarmCalendar,
   getOccurrenceEpochMs,
-  listCandidateOccurrences,
+  listRuleOccurrences,
 } from "../../../core/scheduling/alarmOccurrences";
 import { findNextOccurrence } from "../../../core/scheduling/findNextOccurrence";
 import { type AlarmTemplate, createDefaultAlarm } from "../../../models/Alarm";
@@ -11,9 +11,6 @@ export function findFirstRingMs(template: AlarmTemplate, calendar: AlarmCalendar
   const { nowMs, timeZone } = calendar.window;
   if (!template.isFajr) return findNextOccurrence(template, nowMs, timeZone);
 
-  const [first] = listCandidateOccurrences(
-    { ...createDefaultAlarm("draft"), ...template },
-    calendar,
-  );
+  const [first] = listRuleOccurrences({ ...createDefaultAlarm("draft"), ...template }, calendar);
   return first ? getOccurrenceEpochMs(first.occurrence, timeZone) : null;
 }

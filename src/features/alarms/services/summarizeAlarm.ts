@@ -1,10 +1,12 @@
 import {
   type AlarmCalendar,
+  applyLastRing,
   getOccurrenceEpochMs,
   isRingingOnDate,
-  listCandidateOccurrences,
+  listRuleOccurrences,
 } from "../../../core/scheduling/alarmOccurrences";
 import { createPlanningWindow } from "../../../core/scheduling/planningWindow";
+import { compareTimes } from "../../../core/time/localTime";
 import { toLocalTime } from "../../../core/time/zonedTime";
 import type { Alarm } from "../../../models/Alarm";
 import type { PrayerConfig } from "../../../models/PrayerConfig";
@@ -32,7 +34,7 @@ export function createAlarmCalendar(
 
 export function summarizeAlarm(alarm: Alarm, calendar: AlarmCalendar): AlarmSummary {
   const { timeZone } = calendar.window;
-  const candidates = listCandidateOccurrences(alarm, calendar);
+  const candidates = applyLastRing(alarm, listRuleOccurrences(alarm, calendar), calendar.window);
   const next = candidates.find(({ date }) => isRingingOnDate(alarm, date));
   const displayed = next ?? candidates[0];
   if (displayed === undefined) return { alarm, time: null, nextRing: null, pendingSkipDate: null };
@@ -48,17 +50,22 @@ export function summarizeAlarm(alarm: Alarm, calendar: AlarmCalendar): AlarmSumm
   };
 }
 
+export function hasNextRing(alarm: Alarm, calendar: AlarmCalendar): boolean {
+  return summarizeAlarm(alarm, calendar).nextRing !== null;
+}
+
 /** Returns the summaries by time of day, and the one that rings first. */
 export function summarizeAlarms(
   alarms: Alarm[],
   calendar: AlarmCalendar,
 ): { summaries: AlarmSummary[]; earliest: AlarmSummary | undefined } {
   const summaries = alarms.map((alarm) => summarizeAlarm(alarm, calendar));
-  const getSortKey = ({ time }: AlarmSummary): number => Number(time?.replace(":", "") ?? 0);
   const earliestMs = Math.min(...summaries.map(({ nextRing }) => nextRing?.epochMs ?? Infinity));
 
   return {
-    summaries: summaries.sort((left, right) => getSortKey(left) - getSortKey(right)),
+    summaries: summaries.sort((left, right) =>
+      compareTimes(left.time ?? "00:00", right.time ?? "00:00"),
+    ),
     earliest: summaries.find(({ nextRing }) => nextRing?.epochMs === earliestMs),
   };
 }

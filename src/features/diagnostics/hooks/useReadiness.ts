@@ -1,10 +1,12 @@
 import { useAtomValue } from "jotai";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { callLocaleAtom } from "../../../atoms/localization";
+import { useAsyncData } from "../../../hooks/useAsyncData";
 import { useIsScreenVisible } from "../../../hooks/useIsScreenVisible";
 import { useRunAction } from "../../../hooks/useRunAction";
+import { useRunExclusive } from "../../../hooks/useRunExclusive";
 import { useServices } from "../../../hooks/useServices";
 import { resolveProblem } from "../services/resolveProblem";
 import { type ReadinessCheck, runReadinessChecks } from "../services/runReadinessChecks";
@@ -21,26 +23,19 @@ export function useReadiness(): Readiness {
   const services = useServices();
   const runAction = useRunAction();
   const locale = useAtomValue(callLocaleAtom);
-  const isVisible = useIsScreenVisible();
-  const [checks, setChecks] = useState<ReadinessCheck[] | null>(null);
-
-  const refreshChecks = useCallback(
-    async () => setChecks(await runReadinessChecks(services, locale)),
-    [services, locale],
-  );
-
-  useEffect(() => {
-    if (!isVisible) return undefined;
-    void refreshChecks();
-    return services.lifecycle.addForegroundListener(refreshChecks);
-  }, [isVisible, refreshChecks, services]);
+  const runExclusive = useRunExclusive();
+  const runChecks = useCallback(() => runReadinessChecks(services, locale), [services, locale]);
+  const { data: checks, retry: rerunChecks } = useAsyncData(runChecks, {
+    isEnabled: useIsScreenVisible(),
+  });
 
   async function fixProblem({ name }: ReadinessCheck): Promise<void> {
-    await runAction(
-      ({ permissions }) => resolveProblem(permissions, name),
-      t("common.actionFailed"),
+    // A second request would open the system settings over the first one's prompt.
+    await runExclusive(() =>
+      runAction(({ permissions }) => resolveProblem(permissions, name), t("common.actionFailed")),
     );
-    await Promise.all([refreshChecks(), services.syncSchedule()]);
+    rerunChecks();
+    await services.syncSchedule();
   }
 
   return { checks, fixProblem };

@@ -1,4 +1,4 @@
-import { hasScheduleFailedAtom } from "../../../atoms/schedule";
+import { syncScheduleOrThrow } from "../../../atoms/schedule";
 import type { Services } from "../../../atoms/Services";
 import { testAlarmDueAtAtom } from "../../../atoms/testAlarm";
 import { createScheduledAlarmId } from "../../../core/scheduling/scheduleIds";
@@ -9,11 +9,21 @@ const TEST_ALARM_DELAY_MS = 10_000;
 
 export async function scheduleTestAlarm(services: Services): Promise<void> {
   await testAlarmDueAtAtom.update(services, () => services.clock.getNowMs() + TEST_ALARM_DELAY_MS);
-  await services.syncSchedule();
-  if (services.store.get(hasScheduleFailedAtom)) {
+  try {
+    await syncScheduleOrThrow(services);
+  } catch (error) {
     await testAlarmDueAtAtom.erase(services);
-    throw new Error("syncSchedule failed for the test alarm");
+    throw error;
   }
+}
+
+/** Without this, a clock that is set back would make the test alarm ring hours later. */
+export async function clearStaleTestAlarm(services: Services): Promise<void> {
+  const dueAtMs = services.store.get(testAlarmDueAtAtom);
+  if (dueAtMs === null) return;
+  const remainingMs = dueAtMs - services.clock.getNowMs();
+  const isPending = remainingMs > 0 && remainingMs <= TEST_ALARM_DELAY_MS;
+  if (!isPending) await testAlarmDueAtAtom.update(services, () => null);
 }
 
 export const testAlarmSource: ScheduleSource = {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
 
 import { useRunAction } from "../../../hooks/useRunAction";
+import { useRunExclusive } from "../../../hooks/useRunExclusive";
 import { useSettings } from "../../../hooks/useSettings";
 import {
   goToStep,
@@ -22,6 +23,7 @@ interface Onboarding {
 export function useOnboarding(): Onboarding {
   const { t } = useTranslation();
   const runAction = useRunAction();
+  const runExclusive = useRunExclusive();
   const [{ onboardingStep: step }] = useSettings();
   const stepIndex = ONBOARDING_STEPS.indexOf(step);
 
@@ -39,10 +41,11 @@ export function useOnboarding(): Onboarding {
     return () => subscription.remove();
   }, [goBack, stepIndex]);
 
-  async function goForward(): Promise<void> {
+  async function completeStep(): Promise<void> {
     await runAction((services) => requestStepPermission(services, step), t("common.actionFailed"));
     await runAction((services) => goToStep(services, stepIndex + 1));
   }
 
-  return { step, stepIndex, goBack, goForward };
+  // On Android, a second request opens the system settings over the first one's prompt.
+  return { step, stepIndex, goBack, goForward: () => runExclusive(completeStep) };
 }

@@ -13,8 +13,12 @@ export function planPrayerReminders(
   return PRAYER_NAMES.filter((name) => config.reminders[name]).map((name) => {
     const id = createScheduledAlarmId("prayer", name);
     // An occurrence id holds the date and not the time, so a changed time never reminds twice.
+    // It holds the zone, because a traveller needs the reminder again in the new city.
     const occurrences = window.calendarDays
-      .map(({ date }) => ({ id: `${id}@${date}`, epochMs: computePrayerTimes(config, date)[name] }))
+      .map(({ date }) => ({
+        id: `${id}@${date}[${config.location.timeZone}]`,
+        epochMs: computePrayerTimes(config, date)[name],
+      }))
       .filter(({ epochMs }) => epochMs > window.nowMs);
     return {
       id,

@@ -1,8 +1,9 @@
 import { profileListAtom } from "../../../atoms/profiles";
 import type { Services } from "../../../atoms/Services";
-import { removeRecord, upsertRecord } from "../../../core/storage/records";
-import type { Profile } from "../../../models/Profile";
+import { MAX_PROFILE_COUNT } from "../../../models/Profile";
 import { switchAlarms } from "../../alarms";
+
+export const PROFILE_LIST = { listAtom: profileListAtom, limit: MAX_PROFILE_COUNT };
 
 export interface ActivationOptions {
   switchesOwnAlarmsOn: boolean;
@@ -21,13 +22,4 @@ export async function activateProfile(
   await profileListAtom.update(services, (profiles) =>
     profiles.map((profile) => ({ ...profile, active: profile.id === profileId })),
   );
-}
-
-export function saveProfile(services: Services, profile: Profile): Promise<void> {
-  return profileListAtom.update(services, (profiles) => upsertRecord(profiles, profile));
-}
-
-/** The profile's alarms stay, and show no profile. */
-export function removeProfile(services: Services, profileId: string): Promise<void> {
-  return profileListAtom.update(services, (profiles) => removeRecord(profiles, profileId));
 }

@@ -1,13 +1,9 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-
-import { snackbarMessageAtom } from "../../../atoms/snackbar";
+import type { ListRecord, RecordList } from "../../../atoms/recordLists";
+import { useEditedRecord } from "../../../hooks/useEditedRecord";
 import type { EditorAction } from "../../../hooks/useEditorExit";
-import { useServices } from "../../../hooks/useServices";
+import { useLengthValidator } from "../../../hooks/useLengthValidator";
 import { type TimeForm, useTimeForm } from "../../../hooks/useTimeForm";
 import { MAX_LABEL_LENGTH } from "../../../models/primitives";
-import type { ListRecord, RecordList } from "../services/recordLists";
-import { useRecordActions } from "./useRecordActions";
 
 export interface EditableRecord extends ListRecord {
   label: string;
@@ -34,32 +30,25 @@ export interface RecordEditor<T> {
   deleteRecord: EditorAction | undefined;
 }
 
+/** Edits an event or a habit. */
 export function useRecordEditor<T extends EditableRecord>(
   options: RecordEditorOptions<T>,
 ): RecordEditor<T> {
   const { list, recordId, createRecord, savedValues, findProblem } = options;
-  const { t } = useTranslation();
-  const { random, store } = useServices();
-  const { deleteRecord, saveRecord } = useRecordActions(list);
-  const [storedRecord] = useState(() => store.get(list.listAtom).find(({ id }) => id === recordId));
-  const form = useTimeForm(() => storedRecord ?? createRecord(random.createUuid()));
+  const validateLabel = useLengthValidator(MAX_LABEL_LENGTH);
+  const { initialRecord, submitRecord, deleteRecord } = useEditedRecord(
+    list,
+    recordId,
+    createRecord,
+  );
+  const form = useTimeForm(initialRecord);
   const record = { ...form.values, ...savedValues, label: form.values.label.trim() };
-
-  async function submitForm(): Promise<boolean> {
-    const problem =
-      record.label.length > MAX_LABEL_LENGTH
-        ? t("common.tooLong", { limit: MAX_LABEL_LENGTH })
-        : (form.timeError ?? findProblem(record));
-    if (problem === undefined) return saveRecord(record);
-    // The field shows the problem too, but may be scrolled out of view.
-    store.set(snackbarMessageAtom, { text: problem });
-    return false;
-  }
 
   return {
     form,
     problem: findProblem(record),
-    submitForm,
-    deleteRecord: storedRecord && (() => deleteRecord(storedRecord)),
+    submitForm: () =>
+      submitRecord(record, validateLabel(record.label) ?? form.timeError ?? findProblem(record)),
+    deleteRecord,
   };
 }

@@ -2,11 +2,11 @@ import { timerListAtom } from "../../../atoms/tools";
 import { removeRecord } from "../../../core/storage/records";
 import { readClock } from "../../../core/time/readClock";
 import { createIdleTimer, findReusableTimer, startCountdown } from "../../../core/tools/timers";
+import { useRecordActions } from "../../../hooks/useRecordActions";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useServices } from "../../../hooks/useServices";
 import type { TimerSetup } from "../../../models/Timer";
 import { TIMER_LIST } from "../services/recordLists";
-import { useRecordActions } from "./useRecordActions";
 
 /** Returns a function that adds a running timer, and resolves with whether it did. */
 export function useStartTimer(): (setup: TimerSetup) => Promise<boolean> {

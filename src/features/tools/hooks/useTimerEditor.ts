@@ -1,7 +1,10 @@
+import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { snackbarMessageAtom } from "../../../atoms/snackbar";
 import { useEditorExit } from "../../../hooks/useEditorExit";
+import { useLengthValidator } from "../../../hooks/useLengthValidator";
 import { MAX_LABEL_LENGTH } from "../../../models/primitives";
 import { useStartTimer } from "./useStartTimer";
 
@@ -18,6 +21,8 @@ interface TimerEditor {
 export function useTimerEditor(): TimerEditor {
   const { t } = useTranslation();
   const startTimer = useStartTimer();
+  const showMessage = useSetAtom(snackbarMessageAtom);
+  const validateLabel = useLengthValidator(MAX_LABEL_LENGTH);
   const [entry, setEntry] = useState("");
   const [label, setLabel] = useState("");
   const [isZeroSubmitted, setIsZeroSubmitted] = useState(false);
@@ -35,7 +40,10 @@ export function useTimerEditor(): TimerEditor {
     changeLabel: setLabel,
     submitDuration(durationMs) {
       setIsZeroSubmitted(durationMs === 0);
-      if (durationMs === 0 || trimmedLabel.length > MAX_LABEL_LENGTH) return;
+      const labelError = validateLabel(label);
+      // The field shows the error too, but may be scrolled out of view.
+      if (labelError !== undefined) showMessage({ text: labelError });
+      if (durationMs === 0 || labelError !== undefined) return;
       void submitAction(() => startTimer({ label: trimmedLabel, durationMs }));
     },
   };

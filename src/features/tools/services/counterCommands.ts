@@ -1,3 +1,4 @@
+import { updateListRecords } from "../../../atoms/recordLists";
 import type { Services } from "../../../atoms/Services";
 import { stopwatchRecordAtom, timerListAtom } from "../../../atoms/tools";
 import { readClock } from "../../../core/time/readClock";
@@ -6,7 +7,6 @@ import { pauseCounter, rebaseCounter, startCounter } from "../../../core/tools/t
 import { extendCountdown, resetCountdown, startCountdown } from "../../../core/tools/timers";
 import { INITIAL_STOPWATCH, type Stopwatch } from "../../../models/Stopwatch";
 import type { Timer } from "../../../models/Timer";
-import { updateRecords } from "./updateRecords";
 
 const TIMER_COMMANDS = {
   start: startCountdown,
@@ -32,7 +32,7 @@ export function runTimerCommand(
 ): Promise<void> {
   const now = readClock(services.clock);
   const deadlineId = services.random.createUuid();
-  return updateRecords(services, timerListAtom, (timer) =>
+  return updateListRecords(services, timerListAtom, (timer) =>
     timer.id === timerId ? TIMER_COMMANDS[command](timer, now, deadlineId) : timer,
   );
 }
@@ -50,7 +50,7 @@ export async function rebaseRunningCounters(services: Services): Promise<void> {
   const rebasedStopwatch = rebaseCounter(stopwatch, now);
 
   await Promise.all([
-    updateRecords(services, timerListAtom, (timer) => rebaseCounter(timer, now)),
+    updateListRecords(services, timerListAtom, (timer) => rebaseCounter(timer, now)),
     rebasedStopwatch !== stopwatch && stopwatchRecordAtom.update(services, () => rebasedStopwatch),
   ]);
 }
