@@ -17,7 +17,7 @@ import express, { type RequestHandler } from "express";
 import type { Logger } from "pino";
 import { z } from "zod";
 
-import type { AiService } from "../../server/src/ai/AiService";
+import type { AiService, StreamSpeech } from "../../server/src/ai/AiService";
 import { runCall } from "../../server/src/call/runCall";
 import { RefusalError } from "../../server/src/errors/RefusalError";
 import { createErrorHandler } from "../../server/src/http/createErrorHandler";
@@ -36,16 +36,19 @@ const DROP_DELAY_MS = 2_000;
 
 const modeRequestSchema = z.object({ mode: z.enum(BACKEND_MODES) });
 
+const streamHum: StreamSpeech = async function* (text) {
+  const sampleRateHz = SCRIPTED_SAMPLE_RATE_HZ;
+  yield { sampleRateHz, pcm: encodePcm(synthesizeHum(text, sampleRateHz)) };
+};
+
 const scriptedAiService: AiService = {
   transcribeAudio: async () => SCRIPTED_TRANSCRIPT,
   async *streamChatReply(messages) {
     yield getScriptedReply(messages);
   },
   canSynthesize: () => true,
-  async *streamSpeech(text) {
-    const sampleRateHz = SCRIPTED_SAMPLE_RATE_HZ;
-    yield { sampleRateHz, pcm: encodePcm(synthesizeHum(text, sampleRateHz)) };
-  },
+  streamSpeech: streamHum,
+  streamCachedSpeech: streamHum,
 };
 
 const grantEntitlement: RequestHandler = async (request, response) => {

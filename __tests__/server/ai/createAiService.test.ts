@@ -108,3 +108,21 @@ it.each<[LocaleTag, string | undefined]>([
 
   expect(requests[0]?.body.language).toBe(language);
 });
+
+it("synthesizes a written line once for each caller", async () => {
+  const { service, requests } = await connectService();
+
+  for (const callerId of ["coach", "coach", "boss"] as const) {
+    expect(await collectItems(service.streamCachedSpeech("Up.", callerId, signal))).toHaveLength(1);
+  }
+
+  expect(requests).toHaveLength(2);
+});
+
+it("does not cache a truncated line", async () => {
+  const { service } = await connectService({}, { selectFault: () => "truncate" });
+  const streamLine = () => collectItems(service.streamCachedSpeech("Up.", "coach", signal));
+
+  await expect(streamLine()).rejects.toThrow();
+  await expect(streamLine()).rejects.toThrow();
+});

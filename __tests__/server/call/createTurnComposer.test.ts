@@ -19,6 +19,12 @@ function setUpComposer({ reply = "A reaction.", hasLines = true, ...overrides }:
   const context = buildCallRequest(overrides);
   const chatRequests: ChatMessage[][] = [];
   const synthesizedTexts: string[] = [];
+
+  async function* streamSpeech(text: string) {
+    synthesizedTexts.push(text);
+    yield { sampleRateHz: 24_000, pcm: new Uint8Array(2) };
+  }
+
   const composer = createTurnComposer({
     context,
     lines: hasLines ? RECORDED_LINES : null,
@@ -30,10 +36,8 @@ function setUpComposer({ reply = "A reaction.", hasLines = true, ...overrides }:
         yield messages.at(-1)?.content.includes(CORRECT_OPENING_TASK) ? "Right." : reply;
       },
       canSynthesize: (locale) => locale === "en",
-      async *streamSpeech(text) {
-        synthesizedTexts.push(text);
-        yield { sampleRateHz: 24_000, pcm: new Uint8Array(2) };
-      },
+      streamSpeech,
+      streamCachedSpeech: streamSpeech,
     },
   });
 

@@ -8,10 +8,18 @@ export interface ChatMessage {
   content: string;
 }
 
+export type StreamSpeech = (
+  text: string,
+  callerId: CallerId,
+  signal: AbortSignal,
+) => AsyncIterable<AudioChunk>;
+
 /** Each stage throws `AiServiceError` on a failure, and the reason of `signal` when it aborts. */
 export interface AiService {
   transcribeAudio(chunks: Int16Array[], locale: LocaleTag, signal: AbortSignal): Promise<string>;
   streamChatReply(messages: ChatMessage[], signal: AbortSignal): AsyncIterable<string>;
   canSynthesize(locale: LocaleTag): boolean;
-  streamSpeech(text: string, callerId: CallerId, signal: AbortSignal): AsyncIterable<AudioChunk>;
+  streamSpeech: StreamSpeech;
+  /** Shares its audio between calls, so it takes only written lines, which hold no user data. */
+  streamCachedSpeech: StreamSpeech;
 }

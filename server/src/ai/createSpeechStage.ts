@@ -1,10 +1,10 @@
 import { type AudioChunk, decodeWavStream } from "../audio/decodeWavStream";
 import type { AiConfig } from "../config/loadAiConfig";
-import type { AiService } from "./AiService";
+import type { StreamSpeech } from "./AiService";
 import { createStageClient } from "./createStageClient";
 import { runStage } from "./runStage";
 
-export function createSpeechStage(config: AiConfig["speech"]): AiService["streamSpeech"] {
+export function createSpeechStage(config: AiConfig["speech"]): StreamSpeech {
   const client = createStageClient(config);
   const { model, defaultVoice, voiceByCallerId, timeoutMs } = config;
 

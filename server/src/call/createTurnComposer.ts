@@ -46,9 +46,13 @@ export function createTurnComposer(options: ComposerOptions): TurnComposer {
   const previousIndexByCue = new Map<Cue, number>();
   let preparedOpening: Opening | null = null;
 
-  function synthesizeSegment(text: string, signal: AbortSignal): Segment {
+  function synthesizeSegment(
+    text: string,
+    signal: AbortSignal,
+    streamSpeech = aiService.streamSpeech,
+  ): Segment {
     const audio = aiService.canSynthesize(locale)
-      ? readAhead(aiService.streamSpeech(text, callerId, signal))
+      ? readAhead(streamSpeech(text, callerId, signal))
       : null;
     return { text, isSecret: false, audio };
   }
@@ -64,7 +68,8 @@ export function createTurnComposer(options: ComposerOptions): TurnComposer {
     });
     previousIndexByCue.set(cue, lineIndex);
     const line = cueLines[lineIndex];
-    return line ? { line, segments: [synthesizeSegment(line, signal)] } : null;
+    if (!line) return null;
+    return { line, segments: [synthesizeSegment(line, signal, aiService.streamCachedSpeech)] };
   }
 
   async function* generateCorrectOpening(): AsyncGenerator<Segment> {
