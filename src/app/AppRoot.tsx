@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { StatusBar } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
-import { isBedsideClockOpenAtom } from "../atoms/tools";
+import { isDarkScreenOpenAtom } from "../atoms/display";
 import { IsCoveredContext } from "../hooks/useIsScreenVisible";
 import { useServices } from "../hooks/useServices";
 import { RootStack } from "../navigation/RootStack";
@@ -29,8 +29,8 @@ export function AppRoot(): ReactNode {
   const { display } = useServices();
   const overlay = useAtomValue(visibleOverlayAtom);
   const isCovered = overlay !== undefined;
-  const isBedsideClockOpen = useAtomValue(isBedsideClockOpenAtom);
-  const isDark = useTheme().dark || isCovered || isBedsideClockOpen;
+  const isDarkScreenOpen = useAtomValue(isDarkScreenOpenAtom);
+  const isDark = useTheme().dark || isCovered || isDarkScreenOpen;
 
   // A launch into a ring skips the navigator. Once mounted it stays, so a ring loses no form.
   const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);

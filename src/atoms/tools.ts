@@ -26,7 +26,5 @@ export const bedsideBrightnessAtom = createStoredAtom(
   defineDocument("bedsideBrightness", z.number().positive().max(1), DEFAULT_BEDSIDE_BRIGHTNESS),
 );
 
-export const isBedsideClockOpenAtom = atom(false);
-
 /** The fired timers and events that are still ringing. */
 export const ringingToolOccurrencesAtom = atom<FiredOccurrence[]>([]);

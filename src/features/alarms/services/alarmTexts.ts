@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import type { AlarmTemplate } from "../../../models/Alarm";
 import type { Profile } from "../../../models/Profile";
 import { getCallerName } from "../../callers";
@@ -12,5 +13,7 @@ export function describeWakeOptions(
   t: TFunction,
   { quiet, callerId, testType }: AlarmTemplate,
 ): string {
-  return quiet ? t("alarmForm.quiet") : `${getCallerName(t, callerId)} · ${t(`tests.${testType}`)}`;
+  return quiet
+    ? t("alarmForm.quiet")
+    : joinDetails([getCallerName(t, callerId), t(`tests.${testType}`)]);
 }

@@ -32,7 +32,7 @@ export function createAlarmCalendar(
   return { window: createPlanningWindow(nowMs, timeZone, SUMMARY_DAY_COUNT), prayerConfig };
 }
 
-export function summarizeAlarm(alarm: Alarm, calendar: AlarmCalendar): AlarmSummary {
+function summarizeAlarm(alarm: Alarm, calendar: AlarmCalendar): AlarmSummary {
   const { timeZone } = calendar.window;
   const candidates = applyLastRing(alarm, listRuleOccurrences(alarm, calendar), calendar.window);
   const next = candidates.find(({ date }) => isRingingOnDate(alarm, date));

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { Formatter } from "../../../core/i18n/createFormatter";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import type { HijriDate } from "../../../core/prayer/hijriDate";
 import { PRAYER_METHODS } from "../../../core/prayer/prayerMethods";
 import {
@@ -75,7 +76,7 @@ export function describeMethod(
   const { fajrAngle, isha } = PRAYER_METHODS[methodId];
   const ishaText = "angle" in isha ? `${isha.angle}°` : formatOffset(t, isha.delayMin, "minutes");
   return localizeDigits(
-    `${t("prayerNames.fajr")} ${fajrAngle}° · ${t("prayerNames.isha")} ${ishaText}`,
+    joinDetails([`${t("prayerNames.fajr")} ${fajrAngle}°`, `${t("prayerNames.isha")} ${ishaText}`]),
   );
 }
 
@@ -84,7 +85,7 @@ export function describeMosqueOffsets(t: TFunction, config: PrayerConfig): strin
   const offsets = listAdjustedTimeNames(config).map(
     (name) => `${t(`prayerNames.${name}`)} ${formatOffset(t, config.offsetsMin[name], "minutes")}`,
   );
-  return offsets.join(" · ") || undefined;
+  return joinDetails(offsets) || undefined;
 }
 
 export function describeSuhoorOffset(t: TFunction, suhoorOffsetMin: number): string {
@@ -94,7 +95,7 @@ export function describeSuhoorOffset(t: TFunction, suhoorOffsetMin: number): str
 
 export function describeReminders(t: TFunction, { reminders }: PrayerConfig): string {
   const names = PRAYER_NAMES.filter((name) => reminders[name]);
-  return names.map((name) => t(`prayerNames.${name}`)).join(" · ") || t("common.off");
+  return joinDetails(names.map((name) => t(`prayerNames.${name}`))) || t("common.off");
 }
 
 export function describeDoneCount(t: TFunction, donePrayers: PrayerName[]): string {

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 
 import { bedsideBrightnessAtom } from "../../../atoms/tools";
-import { useAsyncData } from "../../../hooks/useAsyncData";
+import { useIsScreenReaderEnabled } from "../../../hooks/useIsScreenReaderEnabled";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useServices } from "../../../hooks/useServices";
 
@@ -16,15 +15,11 @@ interface BedsideControlsState {
   saveBrightness: (brightness: number) => void;
 }
 
-function detectScreenReader(): Promise<boolean> {
-  return AccessibilityInfo.isScreenReaderEnabled();
-}
-
 /** The controls hide after a period without changes, unless a screen reader is running. */
 export function useBedsideControls(): BedsideControlsState {
   const { store } = useServices();
   const runAction = useRunAction();
-  const isScreenReaderEnabled = useAsyncData(detectScreenReader).data;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [brightness, setBrightness] = useState(() => store.get(bedsideBrightnessAtom));
   const [areControlsVisible, setAreControlsVisible] = useState(true);
 

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { Formatter } from "../../../core/i18n/createFormatter";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import { DAY_MS, SECOND_MS } from "../../../core/time/units";
 import { toLocalDate, toLocalTime } from "../../../core/time/zonedTime";
 import { STOPWATCH_RESOLUTION_MS } from "../../../core/tools/laps";
@@ -43,9 +44,9 @@ export function formatDueTime(
   { date, time }: { date: string; time: string },
   today: string,
 ): string {
-  return `${formatDueDate(formatter, date, today)} · ${formatter.formatTime(time)}`;
+  return joinDetails([formatDueDate(formatter, date, today), formatter.formatTime(time)]);
 }
 
 export function describeCounter(t: TFunction, counter: TimeCounter, digits: string): string {
-  return counter.runningSince === null ? `${digits} · ${t("tools.paused")}` : digits;
+  return joinDetails([digits, counter.runningSince === null && t("tools.paused")]);
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { StatusBar } from "react-native";
 
-import { isBedsideClockOpenAtom } from "../../../../atoms/tools";
+import { isDarkScreenOpenAtom } from "../../../../atoms/display";
 import { useKeepAwake } from "../../../../hooks/useKeepAwake";
 import { useServices } from "../../../../hooks/useServices";
 
@@ -13,7 +13,7 @@ export function BedsideDisplayMode(): ReactNode {
   useEffect(() => {
     function setModeEnabled(isEnabled: boolean): void {
       display.setLandscapeAllowed(isEnabled);
-      store.set(isBedsideClockOpenAtom, isEnabled);
+      store.set(isDarkScreenOpenAtom, isEnabled);
     }
 
     setModeEnabled(true);
