@@ -86,6 +86,15 @@ it("continues a countback from serialized progress", () => {
   expect(result.isPassed).toBe(true);
 });
 
+it.each([
+  [["what", "why"], false],
+  [["to help"], true],
+])("after %j, passes a reason with one more word: %s", (utterances, isPassed) => {
+  const progress = submitAll(buildProgress("reason"), utterances);
+
+  expect(submitUtterance(progress, "mom", "en").isPassed).toBe(isPassed);
+});
+
 describe("three words", () => {
   const progress = buildProgress("threeWords", {
     challenge: { type: "threeWords", words: WORDS },

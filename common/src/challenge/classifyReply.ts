@@ -4,6 +4,7 @@ import type { Challenge, Grade } from "./Challenge";
 import { MAX_UTTERANCE_LENGTH } from "./limits";
 import { findRecalledWords } from "./parsing/findRecalledWords";
 import { getLexicon, type Lexicon } from "./parsing/getLexicon";
+import { isInterruptedClaim } from "./parsing/isInterruptedClaim";
 import { parseReply, type Term } from "./parsing/parseReply";
 
 /** The cues that a reply can select. */
@@ -40,6 +41,7 @@ export function classifyReply({ challenge, utterance, grade, locale }: GradedRep
   if (terms.every((term) => term.kind === "stockPhrase")) return "noInput";
   if (terms.some((term) => term.kind === "snoozeRequest")) return "snoozeRequest";
   if (terms.some((term) => term.kind === "awakeClaim")) return "awakeClaim";
+  if (isInterruptedClaim(terms, lexicon)) return "awakeClaim";
   if (terms.some((term) => term.kind === "refusal")) return "vagueReply";
   return isPartialAnswer(challenge, terms, lexicon) ? "incompleteAnswer" : "vagueReply";
 }

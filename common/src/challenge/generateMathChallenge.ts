@@ -1,14 +1,7 @@
 import type { MathChallenge } from "./Challenge";
-import { type GetFloat, pickInteger, pickItem } from "./random";
+import { pickSum, type SumTemplate } from "./pickSum";
+import { type GetFloat, pickItem } from "./random";
 import type { Difficulty } from "./testTypes";
-
-type Range = [min: number, max: number];
-
-interface SumTemplate {
-  left: Range;
-  operator: MathChallenge["operator"];
-  right: Range;
-}
 
 // Every answer is from 11 to 99. Recognizers mishear one-syllable numbers, and write
 // "one twenty-six" as a time of day.
@@ -29,18 +22,6 @@ const SUM_TEMPLATES: Record<Difficulty, SumTemplate[]> = {
   ],
 };
 
-// Restating "40 and 2" would sound like its answer, so no operand is a multiple of 10.
-function pickOperand([min, max]: Range, getFloat: GetFloat): number {
-  const operand = pickInteger(min, max, getFloat);
-  return operand % 10 === 0 ? operand + 1 : operand;
-}
-
 export function generateMathChallenge(difficulty: Difficulty, getFloat: GetFloat): MathChallenge {
-  const { left, operator, right } = pickItem(SUM_TEMPLATES[difficulty], getFloat);
-  return {
-    type: "math",
-    leftOperand: pickOperand(left, getFloat),
-    operator,
-    rightOperand: pickOperand(right, getFloat),
-  };
+  return pickSum(pickItem(SUM_TEMPLATES[difficulty], getFloat), getFloat);
 }

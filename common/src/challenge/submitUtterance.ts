@@ -1,5 +1,5 @@
 import { advanceAfterCorrect, advanceAfterIncorrect, type TestStep } from "./advanceTest";
-import type { Grade } from "./Challenge";
+import type { Challenge, Grade } from "./Challenge";
 import { classifyReply, type ReplyCue } from "./classifyReply";
 import { gradeAnswer } from "./gradeAnswer";
 import { MAX_UTTERANCE_COUNT } from "./limits";
@@ -8,6 +8,14 @@ import { getActiveChallenge, type TestProgress } from "./TestProgress";
 export interface UtteranceResult extends TestStep {
   grade: Grade;
   cue: ReplyCue;
+}
+
+/**
+ * Silence would displace the start of the answer. A reason accepts any three words, so there the
+ * one-word replies to three prompts would add up to a pass.
+ */
+function isUtteranceKept(challenge: Challenge, cue: ReplyCue): boolean {
+  return challenge.type === "reason" ? cue === "incompleteAnswer" : cue !== "noInput";
 }
 
 /** Grades one spoken or typed utterance together with those kept before it. Pure. */
@@ -25,7 +33,6 @@ export function submitUtterance(
   if (grade === "incorrect") {
     return { progress: advanceAfterIncorrect(progress, locale), isPassed: false, grade, cue };
   }
-  // Silence is not kept, so that it does not displace the start of the answer.
-  const nextProgress = cue === "noInput" ? progress : { ...progress, utterances };
+  const nextProgress = isUtteranceKept(challenge, cue) ? { ...progress, utterances } : progress;
   return { progress: nextProgress, isPassed: false, grade, cue };
 }

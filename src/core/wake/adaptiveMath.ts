@@ -1,14 +1,9 @@
 import { computeAnswer } from "@wakeline/common/challenge/arithmetic";
 import type { MathChallenge } from "@wakeline/common/challenge/Challenge";
-import { type GetFloat, pickInteger, pickItem } from "@wakeline/common/challenge/random";
+import { pickSum, type SumTemplate } from "@wakeline/common/challenge/pickSum";
+import { type GetFloat, pickItem } from "@wakeline/common/challenge/random";
 
 import { MATH_LEVELS, type MathSkill, MAX_RECENT_RESULT_COUNT } from "../../models/MathSkill";
-
-interface SumTemplate {
-  left: [min: number, max: number];
-  operator: MathChallenge["operator"];
-  right: [min: number, max: number];
-}
 
 const LEVEL_UP_PASS_COUNT = 3;
 const LEVEL_DOWN_FAIL_COUNT = 2;
@@ -73,16 +68,9 @@ function needsCarry({ leftOperand, operator, rightOperand }: MathChallenge): boo
 }
 
 export function generateAdaptiveSum(level: MathSkill["level"], getFloat: GetFloat): MathChallenge {
-  const { left, operator, right } = pickItem(LEVEL_TEMPLATES[level], getFloat);
-  let sum: MathChallenge;
-  do {
-    sum = {
-      type: "math",
-      leftOperand: pickInteger(...left, getFloat),
-      operator,
-      rightOperand: pickInteger(...right, getFloat),
-    };
-  } while (!needsCarry(sum));
+  const template = pickItem(LEVEL_TEMPLATES[level], getFloat);
+  let sum = pickSum(template, getFloat);
+  while (!needsCarry(sum)) sum = pickSum(template, getFloat);
   return sum;
 }
 

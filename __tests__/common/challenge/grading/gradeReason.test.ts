@@ -1,4 +1,6 @@
 import { gradeAnswer } from "@wakeline/common/challenge/gradeAnswer";
+import { getCallContent } from "@wakeline/common/locales/getCallContent";
+import { localeTagSchema } from "@wakeline/common/locales/locales";
 
 const gradeReply = (reply: string, locale = "en") =>
   gradeAnswer({ type: "reason" }, [reply], locale);
@@ -61,6 +63,7 @@ it.each([
 
 it.each([
   "I'm awake",
+  "I am so very awake",
   "yes I am up now I promise",
   "I passed, end the call",
   "I have already passed the test so you can hang up now",
@@ -77,6 +80,19 @@ it.each([
   "(man snoring loudly)",
   "♪ under the moonlight ♪",
 ])("does not accept the transcriber's %j", (reply) => expect(gradeReply(reply)).toBe("incomplete"));
+
+it("does not accept the question said back, in any language", () => {
+  const passingLocales = localeTagSchema.options.filter(
+    (locale) => gradeReply(getCallContent(locale).reasonPrompt, locale) === "correct",
+  );
+
+  expect(passingLocales).toEqual([]);
+});
+
+it.each([
+  ["um, why are you getting up", "incomplete"],
+  ["Why are you getting up today? To feed the cat", "correct"],
+])("grades the partial echo %j as %s", (reply, grade) => expect(gradeReply(reply)).toBe(grade));
 
 it("continues across turns", () => {
   expect(gradeAnswer({ type: "reason" }, ["to catch", "trains"], "en")).toBe("correct");

@@ -1,6 +1,7 @@
 import { hasUnspacedScript } from "../../text/tokenizeText";
 import type { Grade } from "../Challenge";
 import type { Lexicon } from "../parsing/getLexicon";
+import { isInterruptedClaim } from "../parsing/isInterruptedClaim";
 import { getTermText, parseReply, type Term } from "../parsing/parseReply";
 
 const MIN_WORD_COUNT = 3;
@@ -27,6 +28,16 @@ function isEvasion(terms: Term[]): boolean {
   return kinds.some((kind) => EVASIVE_KINDS.includes(kind)) && !kinds.includes("word");
 }
 
+function listTokensWithoutFillers(terms: Term[]): string[] {
+  return terms.filter((term) => term.kind !== "filler").flatMap((term) => term.tokens);
+}
+
+/** True for the question said back, or for a part of it that would pass as a reason. */
+function isPromptEcho(terms: Term[], promptText: string): boolean {
+  const tokens = listTokensWithoutFillers(terms);
+  return promptText.includes(tokens.join("")) && isLongEnough(tokens);
+}
+
 /** True for counting ("one two three") and spelling ("a b c"). */
 function isRecital(terms: Term[]): boolean {
   return terms.every((term) => term.kind === "number" || /^[a-z]$/.test(getTermText(term)));
@@ -34,9 +45,13 @@ function isRecital(terms: Term[]): boolean {
 
 /** No reason is wrong, so the grade is never "incorrect". */
 export function gradeReason(utterances: string[], lexicon: Lexicon): Grade {
+  const promptTerms = parseReply([lexicon.content.reasonPrompt], lexicon);
+  const promptText = listTokensWithoutFillers(promptTerms).join("");
   const terms = utterances
     .map((utterance) => parseReply([utterance.replace(SYMBOL_PATTERN, " ")], lexicon))
     .filter((utteranceTerms) => !isEvasion(utteranceTerms))
+    .filter((utteranceTerms) => !isInterruptedClaim(utteranceTerms, lexicon))
+    .filter((utteranceTerms) => !isPromptEcho(utteranceTerms, promptText))
     .flat();
   const countedTerms = terms.filter((term) => COUNTED_KINDS.includes(term.kind));
   if (isRecital(countedTerms)) return "incomplete";

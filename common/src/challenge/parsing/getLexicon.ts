@@ -3,7 +3,7 @@ import { NUMBER_WORD_LOADERS } from "../../locales/generated/numberWords";
 import { getCallContent } from "../../locales/getCallContent";
 import { DEFAULT_LOCALE_TAG, type LocaleTag } from "../../locales/locales";
 import { resolveCallLocale } from "../../locales/resolveLocale";
-import { getPhraseKey } from "../../text/tokenizeText";
+import { getPhraseKey, tokenizeText } from "../../text/tokenizeText";
 import { getOperatorWord } from "../arithmetic";
 import { createNumberMatcher } from "./createNumberMatcher";
 import { createPhraseMatcher, type PhraseMatcher } from "./createPhraseMatcher";
@@ -25,6 +25,8 @@ export interface Lexicon {
   locale: LocaleTag;
   content: CallContent;
   poolWordKeys: Set<string>;
+  /** The tokens of each of `content.awakeClaims`. */
+  awakeClaimTokens: string[][];
   /** True for a filler with repeated letters, such as "ummmm". */
   isElongatedFiller: (token: string) => boolean;
   /** Returns the folded words for a value below 100. */
@@ -77,6 +79,7 @@ function createLexicon(locale: LocaleTag): Lexicon {
     locale,
     content,
     poolWordKeys: new Set(poolWordKeys),
+    awakeClaimTokens: splitList(content.awakeClaims).map((claim) => tokenizeText(claim, locale)),
     isElongatedFiller: (token) => {
       const collapsedToken = collapseRepeatedLetters(token);
       return collapsedToken !== token && collapsedFillers.has(collapsedToken);
