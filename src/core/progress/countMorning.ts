@@ -31,20 +31,25 @@ function addStars(progress: Progress, morning: Morning, newStarCount: number): P
   };
 }
 
+function countAwakeStar(progress: Progress, { callerId, fallback, testType }: Morning): Progress {
+  return {
+    ...progress,
+    awakeMorningCount: progress.awakeMorningCount + 1,
+    // After a fallback, a typed sum ended the ring instead of the test.
+    passedTestTypes: addDistinct(progress.passedTestTypes, fallback ? null : testType),
+    callerIds: addDistinct(progress.callerIds, callerId),
+  };
+}
+
 /** Adds a morning that `progress` does not include yet. */
 export function countMorning(progress: Progress, morning: Morning): Progress {
-  const { callerId, fallback, stars, testType } = morning;
-  // After a fallback, a typed sum ended the ring instead of the test.
-  const isTestPassed = stars.awake && !fallback;
-  return {
+  const counted = {
     ...addStars(progress, morning, countStars(morning)),
     morningCount: progress.morningCount + 1,
-    awakeMorningCount: progress.awakeMorningCount + (stars.awake ? 1 : 0),
-    passedTestTypes: addDistinct(progress.passedTestTypes, isTestPassed ? testType : null),
-    callerIds: addDistinct(progress.callerIds, stars.awake ? callerId : null),
     streak: advanceStreak(progress.streak, morning),
     lastMorning: morning,
   };
+  return morning.stars.awake ? countAwakeStar(counted, morning) : counted;
 }
 
 /** Adds the stars that `morning` has gained since `progress` counted `countedVersion` of it. */
@@ -53,8 +58,13 @@ export function recountMorning(
   morning: Morning,
   countedVersion: Morning,
 ): Progress {
-  return {
+  const { lastMorning, streak } = progress;
+  const recounted = {
     ...addStars(progress, morning, countStars(morning) - countStars(countedVersion)),
-    lastMorning: progress.lastMorning?.id === morning.id ? morning : progress.lastMorning,
+    streak: streak.lastDate === morning.date ? advanceStreak(streak, morning) : streak,
+    lastMorning: lastMorning?.id === morning.id ? morning : lastMorning,
   };
+  // A ring that was given up under a wrong clock rings again after the correction.
+  const hasGainedAwakeStar = morning.stars.awake && !countedVersion.stars.awake;
+  return hasGainedAwakeStar ? countAwakeStar(recounted, morning) : recounted;
 }

@@ -37,6 +37,7 @@ it.each([
 it.each([
   ["twice", [buildMorning(), buildMorning()]],
   ["again with its third star", [buildTwoStarMorning(), buildMorning()]],
+  ["again as passed after a give-up", [buildGivenUpMorning(), buildMorning()]],
   ["again in an outdated version", [buildMorning(), buildTwoStarMorning()]],
 ])("counts each star once when a morning is saved %s", async (_description, mornings) => {
   const { storage: expected } = await saveMornings([buildMorning()]);
