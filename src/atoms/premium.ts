@@ -21,7 +21,7 @@ export const entitlementAtom = createStoredAtom(
   defineDocument("entitlement", entitlementSchema.nullable(), null),
 );
 
-/** The latest reading of the clocks, against which a clock rollback is detected. */
+/** The latest reading of the clocks, against which a change of the wall clock is detected. */
 export const clockCheckpointAtom = createStoredAtom(
   defineDocument("clockCheckpoint", clockReadingSchema.nullable(), null),
 );

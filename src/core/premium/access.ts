@@ -1,12 +1,8 @@
 import { TRIAL_DAY_COUNT, TRIAL_DURATION_MS } from "@wakeline/common/protocol/limits";
 
-import type { ClockReading } from "../../models/ClockReading";
 import type { Installation } from "../../models/Installation";
 import type { Subscription } from "../../models/Subscription";
-import { DAY_MS, MINUTE_MS } from "../time/units";
-
-/** Network time corrections are smaller than this. */
-const ROLLBACK_TOLERANCE_MS = MINUTE_MS;
+import { DAY_MS } from "../time/units";
 
 export interface Access {
   /** True during the trial too. */
@@ -29,12 +25,4 @@ export function computeAccess(
   );
   const isSubscribed = (subscription?.premiumUntil ?? 0) > nowMs;
   return { hasPremium: isSubscribed || trialDaysLeft > 0, isSubscribed, trialDaysLeft };
-}
-
-/** Returns a lower bound on how far the wall clock was set back between two readings. */
-export function measureClockRollbackMs(previous: ClockReading, current: ClockReading): number {
-  const minElapsedMs =
-    current.monotonicMs - (current.bootId === previous.bootId ? previous.monotonicMs : 0);
-  const rollbackMs = previous.epochMs + minElapsedMs - current.epochMs;
-  return rollbackMs > ROLLBACK_TOLERANCE_MS ? rollbackMs : 0;
 }

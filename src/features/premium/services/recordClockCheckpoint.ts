@@ -1,25 +1,18 @@
 import { clockCheckpointAtom } from "../../../atoms/premium";
 import type { Services } from "../../../atoms/Services";
 import { installationAtom } from "../../../atoms/settings";
-import { measureClockRollbackMs } from "../../../core/premium/access";
+import { rebaseTrial } from "../../../core/premium/rebaseTrial";
 import { readClock } from "../../../core/time/readClock";
 
-/** Moves the trial's start back by any rollback of the clock, so that the trial gains no time. */
+/** Stores a reading of the clocks, and rebases the trial if they changed since the previous one. */
 export async function recordClockCheckpoint(services: Services): Promise<void> {
   const { clock, store } = services;
+  const now = readClock(clock);
+  const checkpoint = store.get(clockCheckpointAtom) ?? now;
   const installation = store.get(installationAtom);
-  const reading = readClock(clock);
-  const rollbackMs = measureClockRollbackMs(store.get(clockCheckpointAtom) ?? reading, reading);
-  await Promise.all([
-    clockCheckpointAtom.update(services, () => reading),
-    rollbackMs > 0 &&
-      installationAtom.update(
-        services,
-        () =>
-          installation && {
-            ...installation,
-            trialStartedAt: installation.trialStartedAt - rollbackMs,
-          },
-      ),
-  ]);
+  const rebased = installation && rebaseTrial(installation, checkpoint, now);
+
+  const writes = [clockCheckpointAtom.update(services, () => now)];
+  if (rebased !== installation) writes.push(installationAtom.update(services, () => rebased));
+  await Promise.all(writes);
 }
