@@ -18,6 +18,7 @@ import {
   enterOnNumberPad,
   passCall,
   ringAlarm,
+  skipTime,
 } from "../../test/wake/wakeActions";
 
 const RECORDINGS = {
@@ -97,7 +98,7 @@ describe("the get-up proof", () => {
     const app = await ringProof({ difficulty: "standard" });
     expect(queryButton("Give up")).toBeDisabled();
 
-    await app.advanceTime(60_000);
+    await skipTime(app, 60_000);
     await app.press("Give up");
 
     expect(isRinging(app)).toBe(false);
@@ -189,7 +190,7 @@ describe("an alarm that requires water", () => {
   it("offers the number pad after two minutes", async () => {
     const app = await ringProof({ proofRequiresWater: true });
 
-    await app.advanceTime(119_000);
+    await skipTime(app, 119_000);
     expect(queryButton("Check answer")).toBeNull();
     await app.advanceTime(1_000);
     await enterOnNumberPad(app, computeShownSum());
@@ -223,7 +224,7 @@ describe("a quiet wake-up", () => {
     const tones = [getAudibleTone(app)];
 
     for (let stageIndex = 1; stageIndex <= 3; stageIndex += 1) {
-      await app.advanceTime(100_000);
+      await skipTime(app, 100_000);
       tones.push(getAudibleTone(app));
     }
 

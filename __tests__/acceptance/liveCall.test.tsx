@@ -1,6 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { createTestReceipt } from "../../dev/backend/testReceipts";
+import { listDates } from "../../src/core/time/localDate";
 import type { Alarm } from "../../src/models/Alarm";
+import { buildMorning } from "../../test/builders/buildMorning";
+import { buildHistoryDocuments } from "../../test/collection/buildHistoryDocuments";
 import type { renderApp, RenderedApp } from "../../test/renderApp";
 import {
   createFakeCallBackend,
@@ -16,6 +20,7 @@ import {
   readShownText,
   ringAlarm,
   sayAnswer,
+  skipTime,
   typeAnswer,
   waitUntilListening,
 } from "../../test/wake/wakeActions";
@@ -75,6 +80,51 @@ describe("a live call", () => {
       localDate: "2027-01-13",
       recentMornings: { morningCount: 1, awakeCount: 1, gaveUpCount: 0, streakDayCount: 1 },
     });
+  });
+
+  it("sends a streak that is longer than the recent mornings", async () => {
+    const mornings = listDates("2026-12-23", 20).map((date) => buildMorning({ date }));
+
+    const { backend } = await ringLiveCall({}, { documents: buildHistoryDocuments(mornings) });
+
+    expect(backend.requests[0]?.recentMornings.streakDayCount).toBe(20);
+  });
+
+  it("counts the calls that another install of the subscription has used", async () => {
+    const app = await ringAlarm({}, { backend: createFakeCallBackend({ callsUsed: 3 }) });
+
+    expect(getCallsUsed(app)).toBe(3);
+  });
+
+  it("opens for a subscriber whose renewed receipt is still being verified", async () => {
+    const backend = createFakeCallBackend();
+    const { fetch } = backend;
+    backend.fetch = (url, init) =>
+      new Promise((resolve) => setTimeout(() => resolve(fetch(url, init)), 100));
+    const premiumUntil = Date.parse("2027-02-01");
+    const receipt = createTestReceipt({ subscriptionId: "stored", expiresAtMs: premiumUntil });
+    const app = await ringAlarm(
+      {},
+      {
+        backend,
+        documents: { subscription: { receipt, premiumUntil, isFinished: true } },
+        configurePhone: ({ billing }) => setTimeout(billing.completePurchase, 50),
+      },
+    );
+
+    await app.advanceTime(500);
+
+    expect(screen.getByText("Live call")).toBeVisible();
+  });
+
+  it("keeps its duration when the app is killed", async () => {
+    const { app } = await ringLiveCall();
+    await app.advanceTime(1_000);
+
+    await app.restart();
+    await typeAnswer(app, computeShownSum());
+
+    expect(listStoredMornings(app.phone)).toMatchObject([{ live: true, liveSeconds: 1 }]);
   });
 
   it("streams the microphone only while the sleeper has the turn", async () => {
@@ -204,14 +254,17 @@ describe("the recorded call", () => {
     expect(app.phone.audioPlayer.playedSounds).toHaveLength(1);
   });
 
-  it("takes over from a server that does not respond to an answer", async () => {
+  it.each<[string, (app: RenderedApp, serverCall: ServerCall) => Promise<void>]>([
+    ["does not respond", (app) => skipTime(app, 10_000)],
+    ["drops the socket", (app, serverCall) => app.runAction(serverCall.dropSocket)],
+  ])("grades a typed answer when the server %s", async (_fault, causeFault) => {
     const { app, serverCall } = await ringLiveCall();
     serverCall.ignoresAnswers = true;
 
     await typeAnswer(app, computeShownSum());
-    await app.advanceTime(10_000);
+    await causeFault(app, serverCall);
 
-    expect(screen.getByText("Recorded call")).toBeVisible();
+    expect(listStoredMornings(app.phone)).toMatchObject([{ live: true, stars: { awake: true } }]);
   });
 
   it("keeps the progress of the live call's test", async () => {

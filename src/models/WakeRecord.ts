@@ -5,6 +5,7 @@ import { localeTagSchema } from "@wakeline/common/locales/locales";
 import { z } from "zod";
 
 import { wakeOptionsSchema } from "./Alarm";
+import { clockReadingSchema } from "./ClockReading";
 import { morningSchema } from "./Morning";
 import { epochMsSchema } from "./primitives";
 
@@ -45,7 +46,8 @@ const pendingProofSchema = z.object({
   morning: morningSchema,
   options: wakeOptionsSchema,
   dueAtMs: epochMsSchema,
-  monotonicDeadline: z.object({ bootId: z.string(), monotonicMs: z.number() }),
+  /** The clocks when `dueAtMs` was computed. */
+  plannedAt: clockReadingSchema,
 });
 
 /** The persisted part of the wake state. It is one record, so that one write ends a ring. */

@@ -5,13 +5,13 @@ import {
   type CallSessionRequest,
   callSessionRequestSchema,
 } from "@wakeline/common/protocol/callSession";
-import { HEARTBEAT_INTERVAL_MS } from "@wakeline/common/protocol/limits";
+import { entitlementRequestSchema } from "@wakeline/common/protocol/entitlement";
+import { HEARTBEAT_INTERVAL_MS, TRIAL_DURATION_MS } from "@wakeline/common/protocol/limits";
 import { parseClientMessage, type ServerMessage } from "@wakeline/common/protocol/messages";
 import { REFUSAL_HTTP_STATUSES, type RefusalCode } from "@wakeline/common/protocol/refusals";
 
+import { parseTestReceipt } from "../../dev/backend/testReceipts";
 import type { SocketHandlers } from "../../src/core/platform/Backend";
-
-const ACCESS_END_MS = Date.parse("2027-01-18T22:00:00Z");
 
 export const LIVE_GREETING = "Rise and shine, live.";
 export const LIVE_GOODBYE = "Goodbye, live.";
@@ -23,12 +23,14 @@ interface CallBackendOptions {
   isSocketUnreachable?: boolean;
   /** Null sends text without audio. */
   sampleRateHz?: number | null;
+  /** The count in each `open` message. */
+  callsUsed?: number;
 }
 
 function createServerCall(
   { locale, progress: initialProgress }: CallSessionRequest,
   handlers: SocketHandlers,
-  sampleRateHz: number | null,
+  { sampleRateHz = 16_000, callsUsed = 1 }: CallBackendOptions,
 ) {
   const heartbeatTimer = setInterval(
     () => call.sendMessage({ type: "heartbeat" }),
@@ -70,7 +72,7 @@ function createServerCall(
       const message = parseClientMessage(data);
       if (message?.type === "typedAnswer" && !call.ignoresAnswers) call.receiveReply(message.text);
       if (message?.type !== "authenticate") return;
-      call.sendMessage({ type: "open", callsUsed: 1 });
+      call.sendMessage({ type: "open", callsUsed });
       call.sendTurn(LIVE_GREETING);
     },
     close() {
@@ -81,40 +83,54 @@ function createServerCall(
   return call;
 }
 
+function createResponse(body: object, status = 200) {
+  return { status, json: async () => body };
+}
+
+function createRefusal(code: RefusalCode) {
+  return createResponse({ code, message: "" }, REFUSAL_HTTP_STATUSES[code]);
+}
+
+function grantEntitlement(body: unknown) {
+  const request = entitlementRequestSchema.parse(body);
+  const { kind } = request;
+  const accessUntilMs =
+    kind === "trial"
+      ? request.trialStartedAtMs + TRIAL_DURATION_MS
+      : parseTestReceipt(request.receipt)?.expiresAtMs;
+  return createResponse({ kind, token: "token", tokenExpiresAtMs: accessUntilMs, accessUntilMs });
+}
+
 /** An in-memory server that follows the call protocol under Jest's fake timers. */
-export function createFakeCallBackend({
-  refusalCode,
-  isSocketUnreachable,
-  sampleRateHz = 16_000,
-}: CallBackendOptions = {}) {
+export function createFakeCallBackend(options: CallBackendOptions = {}) {
   const requests: CallSessionRequest[] = [];
   const calls: ReturnType<typeof createServerCall>[] = [];
-  const createResponse = (status: number, body: object) => ({ status, json: async () => body });
 
-  return {
+  function createSession(body: unknown) {
+    requests.push(callSessionRequestSchema.parse(body));
+    return options.refusalCode
+      ? createRefusal(options.refusalCode)
+      : createResponse({ sessionToken: "session", socketUrl: "wss://backend.test" });
+  }
+
+  const backend = {
     url: "https://backend.test",
     requests,
     calls,
-    async fetch(url: string, { body }: RequestInit) {
-      if (!url.endsWith(CALL_SESSION_PATH)) {
-        return createResponse(200, {
-          kind: "trial",
-          token: "entitlement",
-          tokenExpiresAtMs: ACCESS_END_MS,
-          accessUntilMs: ACCESS_END_MS,
-        });
-      }
-      requests.push(callSessionRequestSchema.parse(JSON.parse(String(body))));
-      return refusalCode
-        ? createResponse(REFUSAL_HTTP_STATUSES[refusalCode], { code: refusalCode, message: "" })
-        : createResponse(200, { sessionToken: "session", socketUrl: "wss://backend.test" });
+    entitlementRefusalCode: null as RefusalCode | null,
+    async fetch(url: string, init: RequestInit): Promise<ReturnType<typeof createResponse>> {
+      const body: unknown = JSON.parse(String(init.body));
+      if (url.endsWith(CALL_SESSION_PATH)) return createSession(body);
+      const code = backend.entitlementRefusalCode;
+      return code ? createRefusal(code) : grantEntitlement(body);
     },
     openSocket(_url: string, handlers: SocketHandlers) {
-      const call = createServerCall(requests.at(-1)!, handlers, sampleRateHz);
+      const call = createServerCall(requests.at(-1)!, handlers, options);
       calls.push(call);
-      if (isSocketUnreachable) call.stopHeartbeats();
+      if (options.isSocketUnreachable) call.stopHeartbeats();
       else void Promise.resolve().then(handlers.onOpen);
       return call;
     },
   };
+  return backend;
 }

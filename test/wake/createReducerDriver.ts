@@ -50,16 +50,32 @@ export function createReducerDriver(overrides: Partial<WakeContext> = {}) {
     passSession(): string[] {
       const { mode, sum, test } = driver.state.session!;
       if (mode !== "call") return dispatch({ type: "sumSubmitted", answer: computeAnswer(sum) });
-      return driver.sendReports({ type: "testResult", progress: test!.progress, isPassed: true });
+      return driver.sendReports({
+        type: "testResult",
+        grade: "correct",
+        progress: test!.progress,
+        isPassed: true,
+      });
     },
   };
   return driver;
 }
+
+export type ReducerDriver = ReturnType<typeof createReducerDriver>;
 
 /** Starts the ring of one alarm. Unless the alarm is quiet, its call is then a recorded one. */
 export function startRing(alarm: Partial<Alarm> = {}, context: Partial<WakeContext> = {}) {
   const driver = createReducerDriver({ alarms: [buildAlarm(alarm)], ...context });
   driver.listOccurrences({});
   driver.sendReports({ type: "disconnected" });
+  return driver;
+}
+
+/** Starts a recorded call, and plays `promptCount` prompts that get no reply. */
+export function startListening(promptCount = 1) {
+  const driver = startRing();
+  for (let promptIndex = 0; promptIndex < promptCount; promptIndex += 1) {
+    driver.sendReports({ type: "turnReady" }, { type: "playbackAdvanced" }, { type: "turnPlayed" });
+  }
   return driver;
 }

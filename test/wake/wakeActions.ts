@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { computeAnswer } from "@wakeline/common/challenge/arithmetic";
 
 import { createApp } from "../../src/app/createApp";
+import { TICK_INTERVAL_MS } from "../../src/core/wake/Transition";
 import type { Alarm } from "../../src/models/Alarm";
 import { buildAlarm } from "../builders/buildAlarm";
 import { createFakePhone } from "../createFakePhone";
@@ -42,6 +43,12 @@ export function computeShownSum() {
   const [left, symbol, right] = readShownText(SUM_PATTERN);
   const operator = OPERATORS[symbol as keyof typeof OPERATORS];
   return computeAnswer({ leftOperand: Number(left), operator, rightOperand: Number(right) });
+}
+
+/** Lets `durationMs` pass with one tick of the wake runner, which is cheaper than all of them. */
+export async function skipTime(app: RenderedApp, durationMs: number) {
+  app.phone.clock.suspend(durationMs - TICK_INTERVAL_MS);
+  await app.advanceTime(TICK_INTERVAL_MS);
 }
 
 export async function waitUntilListening(app: RenderedApp) {

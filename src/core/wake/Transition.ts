@@ -50,7 +50,7 @@ export type WakeEffect =
   /** Writes the `WakeRecord`, stops its ended occurrences and saves its unsaved mornings. */
   | { type: "commitRecord" }
   | { type: "syncSchedule" }
-  | { type: "countLiveCall" }
+  | { type: "countLiveCall"; serverCallCount: number }
   | { type: "saveMathSkill"; mathSkill: MathSkill };
 
 export interface Transition {

@@ -1,3 +1,4 @@
+import type { Grade } from "@wakeline/common/challenge/Challenge";
 import type { TestProgress } from "@wakeline/common/challenge/TestProgress";
 
 import type { WakeOptions } from "../../models/Alarm";
@@ -7,7 +8,7 @@ import type { FiredOccurrence } from "../platform/Ringer";
 
 /** What the live call and the recorded call both report. */
 export type CallReport =
-  | { type: "socketOpened" }
+  | { type: "socketOpened"; serverCallCount: number }
   /** The caller has a turn, which waits for the `playTurn` effect. */
   | { type: "turnReady" }
   | { type: "callerText"; text: string }
@@ -17,7 +18,7 @@ export type CallReport =
   | { type: "speechLevelHeard" }
   | { type: "partialText"; text: string }
   | { type: "userText"; text: string }
-  | { type: "testResult"; progress: TestProgress; isPassed: boolean }
+  | { type: "testResult"; grade: Grade; progress: TestProgress; isPassed: boolean }
   | { type: "speechInputUnavailable" }
   /** The live call did not open, or cannot continue. */
   | { type: "disconnected" }

@@ -18,6 +18,10 @@ export interface CallState {
   nextTurnAtMs: number | null;
   /** The last keystroke of an answer that has not been sent. */
   lastTypedAtMs: number | null;
+  /** The first input since a whole turn was played or a complete answer was graded. */
+  firstInputAtMs: number | null;
+  /** A typed answer that has no result yet. */
+  ungradedAnswer: string | null;
   unansweredPromptCount: number;
   acceptsSpeech: boolean;
   transcript: TranscriptLine[];
@@ -58,6 +62,8 @@ export interface WakeState extends WakeRecord {
   leaseRenewedAtMs: number | null;
   result: SessionResult | null;
 }
+
+export type StateWithCall = WakeState & { call: CallState };
 
 export function restoreWakeState(record: WakeRecord): WakeState {
   return {

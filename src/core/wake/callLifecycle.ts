@@ -31,6 +31,8 @@ export function startCall(
     openedAtMs: null,
     nextTurnAtMs: null,
     lastTypedAtMs: null,
+    firstInputAtMs: null,
+    ungradedAnswer: null,
     unansweredPromptCount: 0,
     acceptsSpeech: true,
     transcript: [],
@@ -47,6 +49,25 @@ export function closeCall(state: WakeState, context: WakeContext): Transition {
     { ...recordLiveSeconds(state, context), call: null },
     { type: "closeCall" },
   );
+}
+
+export function startNeededCall(state: WakeState, context: WakeContext): Transition {
+  const { call, session, mayOpenLiveCall } = state;
+  if (call !== null || session === null || !context.isForeground) return createTransition(state);
+
+  const kind = mayOpenLiveCall ? "live" : "recorded";
+  return startCall(state, { kind, opening: session.live ? "handover" : "greeting" }, context);
+}
+
+/** Replaces a live call with the recorded call, which grades a typed answer that the server did not. */
+export function handOverCall(state: WakeState, context: WakeContext): Transition {
+  const text = state.call?.ungradedAnswer ?? null;
+  const closed = closeCall({ ...state, mayOpenLiveCall: false }, context);
+  if (text === null) return closed;
+
+  const started = startNeededCall(closed.state, context);
+  const effects = [...closed.effects, ...started.effects];
+  return createTransition(started.state, ...effects, { type: "submitAnswer", text });
 }
 
 function isLiveCallTimedOut(
@@ -69,25 +90,6 @@ export function closeObsoleteCall(state: WakeState, context: WakeContext): Trans
   const isNeeded =
     context.isForeground && session?.id === call.sessionId && session.mode === "call";
   if (!isNeeded) return closeCall(state, context);
-  if (!isLiveCallTimedOut(call, context.monotonicMs)) return createTransition(state);
-  return closeCall({ ...state, mayOpenLiveCall: false }, context);
-}
-
-export function startNeededCall(state: WakeState, context: WakeContext): Transition {
-  const { call, session, mayOpenLiveCall } = state;
-  if (call !== null || session === null || !context.isForeground) return createTransition(state);
-
-  const kind = mayOpenLiveCall ? "live" : "recorded";
-  return startCall(state, { kind, opening: session.live ? "handover" : "greeting" }, context);
-}
-
-export function playDueTurn(state: WakeState, context: WakeContext): Transition {
-  const { call } = state;
-  if (call === null || call.nextTurnAtMs === null || call.nextTurnAtMs > context.monotonicMs) {
-    return createTransition(state);
-  }
-  return createTransition(
-    { ...state, call: { ...setCallPhase(call, "speaking", context), hasTurnCaption: false } },
-    { type: "playTurn" },
-  );
+  if (isLiveCallTimedOut(call, context.monotonicMs)) return handOverCall(state, context);
+  return createTransition(state);
 }

@@ -8,7 +8,7 @@ import { createPendingProof } from "./pendingProofs";
 import type { WakeContext } from "./Transition";
 import type { SessionOutcome, WakeState } from "./WakeState";
 
-interface SessionEnd {
+export interface SessionEnd {
   session: WakeSession;
   outcome: SessionOutcome;
   ringingMs: number;

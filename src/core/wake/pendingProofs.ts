@@ -1,57 +1,61 @@
 import type { WakeOptions } from "../../models/Alarm";
+import type { ClockReading } from "../../models/ClockReading";
 import type { Morning } from "../../models/Morning";
 import type { PendingProof } from "../../models/WakeRecord";
-import type { ScheduledAlarm } from "../platform/Notifier";
 import type { FiredOccurrence } from "../platform/Ringer";
-import type { PlanContext } from "../scheduling/planContext";
 import { createScheduledAlarmId } from "../scheduling/scheduleIds";
-import { createWakeStages } from "../scheduling/soundStages";
+import { hasClockChanged, measureIntervalMs } from "../time/clockReadings";
 import { HOUR_MS, MINUTE_MS } from "../time/units";
 import type { WakeContext } from "./Transition";
+import type { WakeState } from "./WakeState";
 
 /** Native code still rings an occurrence that is overdue by less than this. */
 const MAX_OVERDUE_MS = HOUR_MS;
 
-/** Returns null if the proof is off, or if its time has already passed. */
+function getClockReading({ nowMs, bootId, monotonicMs }: WakeContext): ClockReading {
+  return { epochMs: nowMs, bootId, monotonicMs };
+}
+
+/** Returns null if the proof is off, or too late to ring. */
 export function createPendingProof(
   { morning, options, endedAtMs }: { morning: Morning; options: WakeOptions; endedAtMs: number },
-  { nowMs, monotonicMs, bootId }: WakeContext,
+  context: WakeContext,
 ): PendingProof | null {
-  const dueAtMs = Math.round(endedAtMs + options.proofDelayMin * MINUTE_MS);
-  if (options.proofDelayMin === 0 || dueAtMs <= nowMs) return null;
+  const delayMs = options.proofDelayMin * MINUTE_MS;
+  const overdueMs = context.nowMs - endedAtMs - delayMs;
+  if (delayMs === 0 || overdueMs >= MAX_OVERDUE_MS) return null;
 
+  // For a native pass, `endedAtMs` omits any time without power, so an overdue delay starts again.
+  const dueAtMs = Math.round((overdueMs >= 0 ? context.nowMs : endedAtMs) + delayMs);
   return {
     id: `${createScheduledAlarmId("proof", morning.id)}@${dueAtMs}`,
     morning,
     options,
     dueAtMs,
-    monotonicDeadline: { bootId, monotonicMs: Math.round(monotonicMs + dueAtMs - nowMs) },
+    plannedAt: getClockReading(context),
   };
+}
+
+function rebaseProof(proof: PendingProof, now: ClockReading): PendingProof {
+  const { dueAtMs, plannedAt } = proof;
+  const remainingMs = dueAtMs - plannedAt.epochMs - measureIntervalMs(plannedAt, now);
+  return { ...proof, dueAtMs: Math.round(now.epochMs + remainingMs), plannedAt: now };
+}
+
+/** Keeps each proof's remaining time through a clock change and a reboot, in either order. */
+export function rebasePendingProofs(state: WakeState, context: WakeContext): WakeState {
+  const { pendingProofs } = state;
+  const now = getClockReading(context);
+  if (!pendingProofs.some(({ plannedAt }) => hasClockChanged(plannedAt, now))) return state;
+  return { ...state, pendingProofs: pendingProofs.map((proof) => rebaseProof(proof, now)) };
 }
 
 /** Whether `proof` has not rung and never will, as after a long power-off. */
 export function isProofExpired(
-  { id, dueAtMs, monotonicDeadline }: PendingProof,
+  { id, dueAtMs }: PendingProof,
   occurrences: FiredOccurrence[],
-  { nowMs, monotonicMs, bootId }: WakeContext,
+  { nowMs }: WakeContext,
 ): boolean {
   const occurrence = occurrences.find((candidate) => candidate.id === id);
-  if (occurrence !== undefined) return occurrence.status === "missed";
-
-  const isSameBoot = monotonicDeadline.bootId === bootId;
-  const overdueMs = isSameBoot ? monotonicMs - monotonicDeadline.monotonicMs : nowMs - dueAtMs;
-  return overdueMs >= MAX_OVERDUE_MS;
-}
-
-export function planProof(
-  { id, morning, options, dueAtMs, monotonicDeadline }: PendingProof,
-  { createTexts, settings, t }: PlanContext,
-): ScheduledAlarm {
-  return {
-    id: createScheduledAlarmId("proof", morning.id),
-    kind: "proof",
-    texts: createTexts(t("wakeProof.title"), t("wakeProof.question")),
-    stages: createWakeStages(options, settings),
-    occurrences: [{ id, epochMs: dueAtMs, monotonicDeadline }],
-  };
+  return occurrence ? occurrence.status === "missed" : nowMs - dueAtMs >= MAX_OVERDUE_MS;
 }

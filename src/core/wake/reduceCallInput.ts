@@ -1,68 +1,48 @@
-import { closeCall, setCallPhase, startCall } from "./callLifecycle";
-import { LISTENING_WINDOW_MS, recordActivity } from "./lease";
+import { closeCall, handOverCall, setCallPhase } from "./callLifecycle";
+import { isInputWindowExpired, recordInput } from "./inputWindow";
 import { createTransition, type Transition, type WakeContext } from "./Transition";
+import { recordKeystroke } from "./turnTiming";
 import type { CallInput } from "./WakeEvent";
-import type { CallState, WakeState } from "./WakeState";
+import type { StateWithCall, WakeState } from "./WakeState";
 
-/** A keystroke stops the tone between prompts, and postpones a turn that is waiting. */
-function recordKeystroke(call: CallState, context: WakeContext): CallState {
-  const typingCall = { ...call, lastTypedAtMs: context.monotonicMs };
-  if (call.nextTurnAtMs === null) return typingCall;
-  return {
-    ...setCallPhase(typingCall, "listening", context),
-    nextTurnAtMs: context.monotonicMs + LISTENING_WINDOW_MS,
+function submitAnswer(state: StateWithCall, text: string, context: WakeContext): Transition {
+  const call = {
+    ...setCallPhase(state.call, "grading", context),
+    lastTypedAtMs: null,
+    ungradedAnswer: text,
+    unansweredPromptCount: 0,
   };
+  const isSocketOpening = call.kind === "live" && call.openedAtMs === null;
+  return isSocketOpening
+    ? handOverCall({ ...state, call }, context)
+    : createTransition({ ...state, call }, { type: "submitAnswer", text });
 }
 
-function submitAnswer(
-  state: WakeState & { call: CallState },
-  text: string,
-  context: WakeContext,
-): Transition {
-  const { call } = state;
-  // A socket that is not open cannot grade, so the recorded call takes the answer.
-  if (call.kind === "live" && call.openedAtMs === null) {
-    const started = startCall(
-      { ...state, mayOpenLiveCall: false },
-      { kind: "recorded", opening: "greeting" },
-      context,
-    );
-    return createTransition(started.state, ...started.effects, { type: "submitAnswer", text });
-  }
+function interruptCaller(state: StateWithCall, context: WakeContext): Transition {
+  const call = { ...state.call, lastTypedAtMs: null };
+  const isCallersTurn = call.phase === "speaking" || call.nextTurnAtMs !== null;
+  if (!isCallersTurn) return createTransition({ ...state, call });
   return createTransition(
-    { ...state, call: setCallPhase(call, "grading", context) },
-    { type: "submitAnswer", text },
+    { ...state, call: setCallPhase(call, "listening", context) },
+    { type: "listenForReply" },
   );
 }
 
 export function reduceCallInput(
-  previousState: WakeState,
+  state: WakeState,
   input: CallInput,
   context: WakeContext,
 ): Transition {
-  if (previousState.call === null) return createTransition(previousState);
-  if (previousState.session === null) {
-    return input.type === "farewellSkipped"
-      ? closeCall(previousState, context)
-      : createTransition(previousState);
+  const { call, session } = state;
+  if (call === null) return createTransition(state);
+  if (input.type === "farewellSkipped") {
+    return session === null ? closeCall(state, context) : createTransition(state);
   }
+  if (session === null) return createTransition(state);
 
-  const call = { ...previousState.call, unansweredPromptCount: 0, lastTypedAtMs: null };
-  const state = { ...recordActivity(previousState, context), call };
-  switch (input.type) {
-    case "answerEdited":
-      return createTransition({ ...state, call: recordKeystroke(call, context) });
-    case "answerSubmitted":
-      return submitAnswer(state, input.text, context);
-    case "microphonePressed": {
-      const isCallersTurn = call.phase === "speaking" || call.nextTurnAtMs !== null;
-      if (!isCallersTurn) return createTransition(state);
-      return createTransition(
-        { ...state, call: setCallPhase(call, "listening", context) },
-        { type: "listenForReply" },
-      );
-    }
-    case "farewellSkipped":
-      return createTransition(previousState);
-  }
+  const nextState = recordInput({ ...state, call }, context);
+  if (input.type === "answerSubmitted") return submitAnswer(nextState, input.text, context);
+  if (isInputWindowExpired(call, context)) return createTransition(state);
+  if (input.type === "microphonePressed") return interruptCaller(nextState, context);
+  return createTransition({ ...nextState, call: recordKeystroke(nextState.call, context) });
 }

@@ -1,27 +1,35 @@
-import type { TestStep } from "@wakeline/common/challenge/advanceTest";
-
-import { closeCall, setCallPhase } from "./callLifecycle";
-import { finishSession } from "./finishSession";
+import { closeCall, handOverCall, setCallPhase } from "./callLifecycle";
+import { finishSession, recordLiveSeconds } from "./finishSession";
+import { recordInput } from "./inputWindow";
 import { LISTENING_WINDOW_MS, recordActivity } from "./lease";
 import { addCallerText, addSleeperText } from "./transcript";
 import { createTransition, type Transition, type WakeContext } from "./Transition";
+import { scheduleTurn } from "./turnTiming";
 import type { CallReport } from "./WakeEvent";
-import type { CallState, WakeState } from "./WakeState";
+import type { CallState, StateWithCall, WakeState } from "./WakeState";
 
-const MAX_UNANSWERED_PROMPT_COUNT = 3;
-const TONE_DURATION_MS = 10_000;
+/** The server ends a reply after a longer pause. */
+const MAX_REPLY_PAUSE_MS = 1_200;
 
-/** The turn waits for the tone after unanswered prompts, and for a sleeper who is typing. */
-function scheduleTurn({ session }: WakeState, call: CallState, context: WakeContext): CallState {
-  const { monotonicMs } = context;
-  const hasNativeTone = session !== null && session.kind !== "practice";
-  if (hasNativeTone && call.unansweredPromptCount >= MAX_UNANSWERED_PROMPT_COUNT) {
-    return { ...setCallPhase(call, "tone", context), nextTurnAtMs: monotonicMs + TONE_DURATION_MS };
-  }
-  if (call.phase === "listening" && call.lastTypedAtMs !== null) {
-    return { ...call, nextTurnAtMs: call.lastTypedAtMs + LISTENING_WINDOW_MS };
-  }
-  return { ...call, nextTurnAtMs: monotonicMs };
+function startListening(state: StateWithCall, context: WakeContext): Transition {
+  const call = {
+    ...setCallPhase(state.call, "listening", context),
+    firstInputAtMs: null,
+    unansweredPromptCount: state.call.unansweredPromptCount + 1,
+  };
+  // The duration is stored after each turn, because a killed app never closes its call.
+  return createTransition(recordLiveSeconds({ ...state, call }, context), {
+    type: "listenForReply",
+  });
+}
+
+/** Snoring is as loud as speech, so after the listening window only a continuing reply counts. */
+function recordSpeechLevel(state: StateWithCall, context: WakeContext): WakeState {
+  const { call, lastActivityAtMs } = state;
+  const isReply =
+    context.monotonicMs - call.phaseStartMs <= LISTENING_WINDOW_MS ||
+    context.monotonicMs - lastActivityAtMs <= MAX_REPLY_PAUSE_MS;
+  return call.phase === "listening" && isReply ? recordInput(state, context) : state;
 }
 
 function recordReply(call: CallState, text: string, context: WakeContext): CallState {
@@ -33,19 +41,24 @@ function recordReply(call: CallState, text: string, context: WakeContext): CallS
 }
 
 function recordTestResult(
-  state: WakeState,
-  { progress, isPassed }: TestStep,
+  state: StateWithCall,
+  { grade, progress, isPassed }: Extract<CallReport, { type: "testResult" }>,
   context: WakeContext,
 ): WakeState {
   const { session, call } = state;
-  if (!session?.test || call === null) return state;
+  if (!session?.test) return state;
 
   // The sleeper may have repeated the three words aloud, so the whole transcript is hidden too.
   const isSecretHidden = session.test.progress.isMemorizing && !progress.isMemorizing;
   const nextState = {
     ...state,
     session: { ...session, test: { ...session.test, progress } },
-    call: isSecretHidden ? { ...call, transcript: [] } : call,
+    call: {
+      ...call,
+      firstInputAtMs: grade === "incomplete" ? call.firstInputAtMs : null,
+      ungradedAnswer: null,
+      transcript: isSecretHidden ? [] : call.transcript,
+    },
   };
   return isPassed ? finishSession(nextState, "passed", context) : nextState;
 }
@@ -67,44 +80,32 @@ export function reduceCallReport(
           session: session && { ...session, live: true },
           mayOpenLiveCall: false,
         },
-        { type: "countLiveCall" },
+        { type: "countLiveCall", serverCallCount: report.serverCallCount },
       );
     case "turnReady":
-      return createTransition({ ...state, call: scheduleTurn(state, call, context) });
+      return createTransition({ ...state, call: scheduleTurn(call, context) });
     case "callerText":
       return createTransition({ ...state, call: addCallerText(call, report.text) });
-    case "turnPlayed": {
-      if (session === null) return closeCall(state, context);
-      const unansweredPromptCount = call.unansweredPromptCount + 1;
-      return createTransition(
-        { ...state, call: { ...setCallPhase(call, "listening", context), unansweredPromptCount } },
-        { type: "listenForReply" },
-      );
-    }
+    case "turnPlayed":
+      return session ? startListening({ ...state, call }, context) : closeCall(state, context);
     case "playbackAdvanced":
       return createTransition(recordActivity(state, context));
-    case "speechLevelHeard": {
-      // Snoring is as loud as speech, so a level counts only within the listening window.
-      const listeningMs = context.monotonicMs - call.phaseStartMs;
-      const isReply = call.phase === "listening" && listeningMs <= LISTENING_WINDOW_MS;
-      return createTransition(isReply ? recordActivity(state, context) : state);
-    }
+    case "speechLevelHeard":
+      return createTransition(recordSpeechLevel({ ...state, call }, context));
     case "partialText":
-      return createTransition({
-        ...recordActivity(state, context),
-        call: { ...call, partialText: report.text },
-      });
+      return createTransition(
+        recordInput({ ...state, call: { ...call, partialText: report.text } }, context),
+      );
     case "userText":
-      return createTransition({
-        ...recordActivity(state, context),
-        call: recordReply(call, report.text, context),
-      });
+      return createTransition(
+        recordInput({ ...state, call: recordReply(call, report.text, context) }, context),
+      );
     case "testResult":
-      return createTransition(recordTestResult(state, report, context));
+      return createTransition(recordTestResult({ ...state, call }, report, context));
     case "speechInputUnavailable":
       return createTransition({ ...state, call: { ...call, acceptsSpeech: false } });
     case "disconnected":
-      return closeCall({ ...state, mayOpenLiveCall: false }, context);
+      return handOverCall(state, context);
     case "failed":
       return closeCall({ ...state, session: session && { ...session, mode: "classic" } }, context);
   }

@@ -1,28 +1,20 @@
-import type { WakeSession } from "../../models/WakeRecord";
 import type { FiredOccurrence } from "../platform/Ringer";
+import { HOUR_MS } from "../time/units";
 import { createRingSession } from "./createSession";
-import { recordSessionEnd } from "./finishSession";
+import { recordSessionEnd, type SessionEnd } from "./finishSession";
 import { mergeSessions } from "./mergeSessions";
 import { isProofExpired } from "./pendingProofs";
+import { recordNativePasses } from "./recordNativePasses";
 import { createTransition, type Transition, type WakeContext } from "./Transition";
+import { getRingingMs, includesId, listWakeOccurrences } from "./wakeOccurrences";
 import type { WakeState } from "./WakeState";
+
+/** Rings that start at least this far apart are separate wake-ups. */
+const MAX_OVERLAP_OFFSET_MS = HOUR_MS;
 
 /** Returns `items` itself if all of them match, so that an unchanged record is not written. */
 function retainItems<Item>(items: Item[], isRetained: (item: Item) => boolean): Item[] {
   return items.every(isRetained) ? items : items.filter(isRetained);
-}
-
-function includesId(records: { id: string }[], id: string): boolean {
-  return records.some((record) => record.id === id);
-}
-
-/** Counts from the first ring of the session's own kind, not from a proof that it took over. */
-function getRingingMs(session: WakeSession, occurrences: FiredOccurrence[]): number {
-  const ownOccurrences = session.occurrences.filter(({ kind }) => kind === session.kind);
-  const ringingTimesMs = occurrences
-    .filter(({ id }) => includesId(ownOccurrences, id))
-    .map(({ ringingMs }) => ringingMs);
-  return Math.max(0, ...ringingTimesMs);
 }
 
 /** A session can be stored although its ring is over: the phone stayed off, or a write was lost. */
@@ -36,38 +28,32 @@ function removeUnlistedOccurrences(state: WakeState, listed: FiredOccurrence[]):
   return { ...state, session: isRinging ? { ...session, occurrences } : null };
 }
 
-/** Records the rings that were passed on the native sum screen. Overlapping ones count once. */
-function recordNativePasses(
+/**
+ * An ignored ring stays listed, on iOS silently. If the next morning's alarm joined it, that alarm
+ * would inherit its date and its ringing time, so it ends as a give-up without a proof instead.
+ */
+function endAbandonedSession(
   state: WakeState,
-  passed: FiredOccurrence[],
+  { added, listed }: { added: FiredOccurrence; listed: FiredOccurrence[] },
   context: WakeContext,
 ): WakeState {
-  const unrecorded = passed.filter(({ id }) => !state.endedOccurrenceIds.includes(id));
-  const [first] = unrecorded;
-  if (first === undefined) return state;
+  const { session } = state;
+  if (session === null) return state;
 
-  const createSession = (occurrence: FiredOccurrence): WakeSession =>
-    createRingSession(occurrence, state.pendingProofs, context);
-  const resumedSession =
-    state.session && includesId(state.session.occurrences, first.id) ? state.session : null;
-  const firstSession = resumedSession ?? createSession(first);
-  const endedAtMs = first.dueAtMs + first.ringingMs;
-  const mergedSession = unrecorded
-    .filter(({ id, dueAtMs }) => dueAtMs <= endedAtMs && !includesId(firstSession.occurrences, id))
-    .map(createSession)
-    .reduce(mergeSessions, firstSession);
+  const ringingMs = getRingingMs(session, listed);
+  if (ringingMs - added.ringingMs < MAX_OVERLAP_OFFSET_MS) return state;
 
-  const recorded = recordSessionEnd(
-    resumedSession ? { ...state, session: null } : state,
-    {
-      session: { ...mergedSession, mode: "classic", test: resumedSession?.test ?? null },
-      outcome: "passed",
-      ringingMs: getRingingMs(mergedSession, passed),
-      endedAtMs,
-    },
-    context,
-  );
-  return recordNativePasses(recorded.state, passed, context);
+  const end: SessionEnd = {
+    session: { ...session, options: { ...session.options, proofDelayMin: 0 } },
+    outcome: "gaveUp",
+    ringingMs,
+    endedAtMs: context.nowMs,
+  };
+  return recordSessionEnd({ ...state, session: null }, end, context).state;
+}
+
+function isNewOccurrence({ session, endedOccurrenceIds }: WakeState, id: string): boolean {
+  return !endedOccurrenceIds.includes(id) && !includesId(session?.occurrences ?? [], id);
 }
 
 function addRingingOccurrence(
@@ -75,19 +61,29 @@ function addRingingOccurrence(
   occurrence: FiredOccurrence,
   context: WakeContext,
 ): WakeState {
-  const { session: current, endedOccurrenceIds, pendingProofs } = state;
-  if (endedOccurrenceIds.includes(occurrence.id)) return state;
-  if (current && includesId(current.occurrences, occurrence.id)) return state;
-
-  const added = createRingSession(occurrence, pendingProofs, context);
-  const session = current ? mergeSessions(current, added) : added;
+  const added = createRingSession(occurrence, state.pendingProofs, context);
+  const session = state.session ? mergeSessions(state.session, added) : added;
   const isNewSession = session.id === added.id;
   return {
     ...state,
     session,
-    result: null,
     mayOpenLiveCall: isNewSession ? session.kind === "alarm" : state.mayOpenLiveCall,
   };
+}
+
+/** A result would cover the screen of a later ring, a timer's or an event's included. */
+function dismissObsoleteResult(
+  state: WakeState,
+  occurrences: FiredOccurrence[],
+  { monotonicMs }: WakeContext,
+): WakeState {
+  const { session, result } = state;
+  if (result === null) return state;
+
+  const hasLaterRing = occurrences.some(
+    ({ status, ringingMs }) => status === "ringing" && ringingMs < monotonicMs - result.endedAtMs,
+  );
+  return session !== null || hasLaterRing ? { ...state, result: null } : state;
 }
 
 /** Makes the state agree with the Ringer's list, which is the authority on what rings. */
@@ -96,14 +92,15 @@ export function reduceOccurrences(
   occurrences: FiredOccurrence[],
   context: WakeContext,
 ): Transition {
-  const listed = occurrences
-    .filter(({ kind, status }) => (kind === "alarm" || kind === "proof") && status !== "missed")
-    .sort((left, right) => left.dueAtMs - right.dueAtMs);
-  const passed = listed.filter(({ status }) => status === "passed");
+  const listed = listWakeOccurrences(occurrences);
 
-  let state = removeUnlistedOccurrences(previousState, listed);
-  state = recordNativePasses(state, passed, context);
-  for (const occurrence of listed) state = addRingingOccurrence(state, occurrence, context);
+  let state = recordNativePasses(removeUnlistedOccurrences(previousState, listed), listed, context);
+  for (const added of listed) {
+    if (!isNewOccurrence(state, added.id)) continue;
+    state = endAbandonedSession(state, { added, listed }, context);
+    state = addRingingOccurrence(state, added, context);
+  }
+  state = dismissObsoleteResult(state, occurrences, context);
 
   const { session, pendingProofs, endedOccurrenceIds } = state;
   const isRinging = session !== null && session.kind !== "practice";

@@ -1,10 +1,11 @@
 import type { WakeRecord } from "../../models/WakeRecord";
 import { upsertRecord } from "../storage/records";
 import { MINUTE_MS } from "../time/units";
-import { closeObsoleteCall, playDueTurn, startCall, startNeededCall } from "./callLifecycle";
+import { closeObsoleteCall, startCall, startNeededCall } from "./callLifecycle";
 import { createPracticeSession } from "./createSession";
 import { finishSession } from "./finishSession";
 import { updateLease } from "./lease";
+import { rebasePendingProofs } from "./pendingProofs";
 import { reduceCallInput } from "./reduceCallInput";
 import { reduceCallReport } from "./reduceCallReport";
 import { reduceOccurrences } from "./reduceOccurrences";
@@ -12,6 +13,7 @@ import { reduceSum } from "./reduceSum";
 import { reduceTap, updateTapAttempt } from "./reduceTap";
 import { getGiveUpWaitMs } from "./sessionRules";
 import { createTransition, type Transition, type WakeContext, type WakeEffect } from "./Transition";
+import { playDueTurn } from "./turnTiming";
 import type { WakeEvent } from "./WakeEvent";
 import { getShownSession, toWakeRecord, type WakeState } from "./WakeState";
 
@@ -116,7 +118,8 @@ export function reduceWake(
   event: WakeEvent,
   context: WakeContext,
 ): Transition {
-  let { state, effects } = applyEvent(advanceRingingTime(previousState, context), event, context);
+  const currentState = rebasePendingProofs(advanceRingingTime(previousState, context), context);
+  let { state, effects } = applyEvent(currentState, event, context);
   for (const runStep of INVARIANT_STEPS) {
     const transition = runStep(state, context);
     state = transition.state;

@@ -5,7 +5,6 @@ import { MorningHistoryScreen } from "./screens/MorningHistoryScreen";
 import { StarterPassScreen } from "./screens/StarterPassScreen";
 import { recoverProgress } from "./services/recoverProgress";
 
-export { lastMorningAtom } from "../../atoms/progress";
 export { CallBackdrop } from "./components/CallBackdrop";
 export { EquippedFrame } from "./components/EquippedFrame";
 export { LevelSummary } from "./components/LevelSummary";

@@ -6,11 +6,12 @@ import {
   shownSessionAtom,
   wakeRecordAtom,
 } from "../../atoms/wake";
-import { planProof } from "../../core/wake/pendingProofs";
+import { planProof } from "../../core/wake/planProof";
 import type { Feature } from "../Feature";
 import { PracticeCallScreen } from "./screens/PracticeCallScreen";
 import { WakeScreen } from "./screens/WakeScreen";
 import { createWakeServices } from "./services/createWakeServices";
+import { refreshWakeRecord } from "./services/session/refreshWakeRecord";
 import { startWakeRunner } from "./services/session/startWakeRunner";
 
 export { hasPendingWakeAtom } from "../../atoms/wake";
@@ -33,5 +34,6 @@ export const wakeFeature: Feature = {
       plan: (get, context) => get(pendingProofsAtom).map((proof) => planProof(proof, context)),
     },
   ],
+  refresh: refreshWakeRecord,
   start: (services) => startWakeRunner(createWakeServices(services)),
 };

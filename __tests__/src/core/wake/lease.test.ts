@@ -1,10 +1,4 @@
-import { startRing } from "../../../../test/wake/createReducerDriver";
-
-function startListening() {
-  const driver = startRing();
-  driver.sendReports({ type: "turnReady" }, { type: "playbackAdvanced" }, { type: "turnPlayed" });
-  return driver;
-}
+import { startListening, startRing } from "../../../../test/wake/createReducerDriver";
 
 it("does not take the lease before playback advances", () => {
   const driver = startRing();
@@ -55,6 +49,18 @@ it.each([
     expect(driver.sendReports({ type: "speechLevelHeard" })).toEqual(expectedEffects);
   },
 );
+
+it("renews for a spoken reply that continues past the listening window", () => {
+  const driver = startListening();
+  driver.advanceTime(7_000);
+  driver.sendReports({ type: "speechLevelHeard" });
+  driver.advanceTime(1_000);
+
+  driver.sendReports({ type: "speechLevelHeard" });
+  driver.advanceTime(4_000);
+
+  expect(driver.advanceTime(500)).toEqual(["renewLease"]);
+});
 
 it("does not let the tone play between a pass and stopRinging", () => {
   expect(startListening().passSession()).not.toContain("releaseLease");

@@ -98,6 +98,53 @@ describe("overlapping alarms", () => {
   });
 });
 
+describe("a ring that is ignored until the next day's alarm", () => {
+  const NEXT_DAY = buildFiredOccurrence({ dueAtMs: FIRST.dueAtMs + DAY_MS });
+
+  function ringNextDay() {
+    const driver = startRing({ proofDelayMin: 5 });
+    driver.listOccurrences({ ...FIRST, ringingMs: DAY_MS }, NEXT_DAY);
+    return driver;
+  }
+
+  it("passes neither its date nor its ringing time to that alarm", () => {
+    expect(ringNextDay().state).toMatchObject({
+      session: { startedAt: NEXT_DAY.dueAtMs },
+      ringingMs: 0,
+    });
+  });
+
+  it("ends as a give-up without a proof", () => {
+    expect(ringNextDay().state).toMatchObject({
+      endedOccurrenceIds: [FIRST.id],
+      unsavedMornings: [{ id: FIRST.id, gaveUp: true }],
+      pendingProofs: [],
+    });
+  });
+
+  it("earns no still-up star from that alarm if it is a proof", () => {
+    const { driver, proof } = schedulePendingProof();
+    driver.listOccurrences({ ...proof, ringingMs: DAY_MS }, NEXT_DAY);
+
+    driver.passSession();
+
+    expect(driver.state.unsavedMornings[0]?.stars.stillUp).toBe(false);
+  });
+});
+
+it.each([
+  ["closes a result for a timer that rings after it", 0, false],
+  ["keeps a result for a timer that waited for the call", MINUTE_MS, true],
+])("%s", (_title, ringingMs, isResultShown) => {
+  const driver = startRing();
+  driver.passSession();
+  driver.advanceTime(1_000);
+
+  driver.listOccurrences({ scheduledAlarmId: "timer:1", kind: "timer", ringingMs });
+
+  expect(driver.state.result !== null).toBe(isResultShown);
+});
+
 describe("a proof during another call", () => {
   it("earns its star when that call is passed", () => {
     const { driver, proof } = schedulePendingProof();
@@ -191,9 +238,10 @@ describe("a pass on the native sum screen", () => {
   });
 
   it.each([
-    ["schedules a proof that is still ahead", 2 * MINUTE_MS, 1],
-    ["schedules no proof whose time has passed", 20 * MINUTE_MS, 0],
-  ])("%s", (_title, launchDelayMs, expectedCount) => {
+    ["schedules the proof from the end of the ring", 2 * MINUTE_MS, [6.5 * MINUTE_MS]],
+    ["restarts a proof's delay that passed without power", 20 * MINUTE_MS, [25 * MINUTE_MS]],
+    ["schedules no proof hours later", 2 * HOUR_MS, []],
+  ])("%s", (_title, launchDelayMs, expectedOffsetsMs) => {
     const driver = createReducerDriver({
       alarms: [buildAlarm({ proofDelayMin: 5 })],
       nowMs: FIRST.dueAtMs + launchDelayMs,
@@ -201,7 +249,8 @@ describe("a pass on the native sum screen", () => {
 
     driver.listOccurrences(NATIVE_PASS);
 
-    expect(driver.state.pendingProofs).toHaveLength(expectedCount);
+    const offsetsMs = driver.state.pendingProofs.map(({ dueAtMs }) => dueAtMs - FIRST.dueAtMs);
+    expect(offsetsMs).toEqual(expectedOffsetsMs);
   });
 
   it("earns a proof's star", () => {

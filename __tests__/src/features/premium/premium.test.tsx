@@ -1,40 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
-import { parseTestReceipt } from "../../../../dev/backend/testReceipts";
-import { DAY_MS, HOUR_MS } from "../../../../src/core/time/units";
+import { DAY_MS } from "../../../../src/core/time/units";
 import { buildAlarm } from "../../../../test/builders/buildAlarm";
 import type { PhoneOptions } from "../../../../test/createFakePhone";
 import { renderApp } from "../../../../test/renderApp";
+import { createFakeCallBackend } from "../../../../test/wake/createFakeCallBackend";
 
 const NOW_MS = Date.parse("2027-01-11T22:00:00Z");
 
-/** Grants every entitlement request until `refusalCode` is set. */
-function createEntitlementServer() {
-  const server = {
-    url: "https://server.test",
-    refusalCode: null,
-    openSocket: jest.fn(),
-    fetch: jest.fn(async (_url, { body }) => {
-      if (server.refusalCode)
-        return { status: 403, json: async () => ({ code: server.refusalCode, message: "" }) };
-      const { kind, receipt } = JSON.parse(body);
-      const accessUntilMs = receipt ? parseTestReceipt(receipt)?.expiresAtMs : NOW_MS + 7 * DAY_MS;
-      return {
-        status: 200,
-        json: async () => ({
-          kind,
-          token: "token",
-          tokenExpiresAtMs: NOW_MS + HOUR_MS,
-          accessUntilMs,
-        }),
-      };
-    }),
-  };
-  return server;
-}
-
 async function renderWithServer(options: PhoneOptions = {}) {
-  const server = createEntitlementServer();
+  const server = createFakeCallBackend();
+  jest.spyOn(server, "fetch");
   const app = await renderApp({ backend: server, ...options });
 
   return {
@@ -129,7 +105,7 @@ describe("a purchase", () => {
     "that the server refuses with %s is explained and left unfinished",
     async (code, expectedText) => {
       const app = await renderWithServer();
-      app.server.refusalCode = code;
+      app.server.entitlementRefusalCode = code;
 
       await app.openPremium();
       await app.press("Subscribe");
@@ -139,12 +115,20 @@ describe("a purchase", () => {
     },
   );
 
+  it("is not offered in a build without a server, which could not verify it", async () => {
+    const app = await renderWithServer({ backend: undefined });
+
+    await app.openPremium();
+
+    expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
+  });
+
   it("is finished when the server recovers", async () => {
     const app = await renderWithServer();
-    app.server.refusalCode = "storeUnavailable";
+    app.server.entitlementRefusalCode = "storeUnavailable";
     await app.runAction(app.phone.billing.completePurchase);
 
-    app.server.refusalCode = null;
+    app.server.entitlementRefusalCode = null;
     await app.advanceTime(60_000);
 
     expect(app.phone.billing.finishedReceipts).toEqual([app.phone.billing.receipt]);
@@ -188,7 +172,7 @@ it.each([
   ["receiptRevoked", 10, "You’re on the free plan"],
 ])("shows a subscriber who gets %s on day %d: %s", async (code, dayCount, expectedText) => {
   const app = await renderSubscriber();
-  app.server.refusalCode = code;
+  app.server.entitlementRefusalCode = code;
 
   await app.reopenAfter(dayCount * DAY_MS);
   await app.press("Settings", "tab");

@@ -5,7 +5,12 @@ import type { Services } from "../../../atoms/Services";
 import type { SubscriptionOffer } from "../../../core/platform/Billing";
 import { useRunAction } from "../../../hooks/useRunAction";
 import { useServices } from "../../../hooks/useServices";
-import { purchasePremium, type PurchaseProblem, restorePremium } from "../services/purchases";
+import {
+  loadPremiumOffer,
+  purchasePremium,
+  type PurchaseProblem,
+  restorePremium,
+} from "../services/purchases";
 
 interface Storefront {
   /** Null until the store has answered. */
@@ -41,11 +46,11 @@ export function useStorefront(): Storefront {
   );
 
   const loadOffer = useCallback(() => {
-    void runStoreRequest(async ({ billing }) => {
-      setOffer(await billing.getOffer());
+    void runStoreRequest(async () => {
+      setOffer(await loadPremiumOffer(services));
       return null;
     });
-  }, [runStoreRequest]);
+  }, [runStoreRequest, services]);
 
   useEffect(loadOffer, [loadOffer]);
 

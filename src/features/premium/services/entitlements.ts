@@ -36,10 +36,14 @@ export async function verifyReceipt(
     receipt,
   });
   const stored = services.store.get(subscriptionAtom);
-  const isSuperseded = stored?.receipt.token !== receipt.token;
-  if (isSuperseded || result.status === "unavailable") return result;
+  if (stored === null || result.status === "unavailable") return result;
 
   const entitlement = result.status === "granted" ? result.entitlement : null;
+  if (stored.receipt.token !== receipt.token) {
+    // A newer receipt decides the subscription, but a ringing call is waiting for this token.
+    if (entitlement) await entitlementAtom.update(services, () => entitlement);
+    return result;
+  }
   await Promise.all([
     subscriptionAtom.update(
       services,
@@ -57,11 +61,8 @@ export async function renewEntitlement(
   receipt: Receipt | undefined,
 ): Promise<void> {
   if (receipt && (await verifyReceipt(services, receipt)).status === "granted") return;
-  if (
-    getAccess(services).trialDaysLeft === 0 ||
-    services.store.get(userSettingsAtom).keepCallsOffline
-  )
-    return;
+  if (getAccess(services).trialDaysLeft === 0) return;
+  if (services.store.get(userSettingsAtom).keepCallsOffline) return;
 
   const { installId, trialStartedAt } = getInstallation(services);
   const result = await requestEntitlement(services.backend, {

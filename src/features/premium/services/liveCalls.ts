@@ -37,17 +37,18 @@ function findValidToken({ clock, store }: Services): string | undefined {
 /** Renews an expired entitlement once, and rejects if there is still no valid one. */
 export async function getCallCredentials(
   services: Services,
-  signal: AbortSignal,
-): Promise<{ installId: string; entitlement: string }> {
-  if (findValidToken(services) === undefined && !signal.aborted) {
+): Promise<{ installId: string; entitlementToken: string }> {
+  if (findValidToken(services) === undefined) {
     await renewEntitlement(services, services.store.get(subscriptionAtom)?.receipt);
   }
-  const entitlement = findValidToken(services);
-  if (entitlement === undefined) throw new Error("The server granted no entitlement");
-  return { installId: getInstallation(services).installId, entitlement };
+  const entitlementToken = findValidToken(services);
+  if (entitlementToken === undefined) throw new Error("The server granted no entitlement");
+  return { installId: getInstallation(services).installId, entitlementToken };
 }
 
-export function recordLiveCall(services: Services): Promise<void> {
-  const { date, callsUsed } = getTodayQuota(services);
-  return liveQuotaAtom.update(services, () => ({ date, callsUsed: callsUsed + 1 }));
+/** `serverCallCount` includes this call, and those of the subscription's other installs. */
+export function recordLiveCall(services: Services, serverCallCount: number): Promise<void> {
+  const quota = getTodayQuota(services);
+  const callsUsed = Math.max(quota.callsUsed + 1, serverCallCount);
+  return liveQuotaAtom.update(services, () => ({ ...quota, callsUsed }));
 }

@@ -1,6 +1,7 @@
 import type { Receipt } from "@wakeline/common/protocol/entitlement";
 
 import type { Services } from "../../../atoms/Services";
+import type { SubscriptionOffer } from "../../../core/platform/Billing";
 import { verifyReceipt } from "./entitlements";
 
 /** Why a purchase or restore did not activate Premium. */
@@ -15,6 +16,12 @@ async function redeemReceipt(
   if (result.status === "granted") return null;
   if (result.status === "unavailable" || result.code === "trialExpired") return "unverified";
   return result.code === "receiptPending" ? "pending" : result.code;
+}
+
+/** Rejects in a build without a server, where a payment could never be verified. */
+export async function loadPremiumOffer({ backend, billing }: Services): Promise<SubscriptionOffer> {
+  if (backend.url === null) throw new Error("Premium cannot be sold while backend.url is null");
+  return billing.getOffer();
 }
 
 /** Resolves with null on success, and when the user cancels. */

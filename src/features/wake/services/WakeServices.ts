@@ -2,7 +2,6 @@ import type { Services } from "../../../atoms/Services";
 import type { Morning } from "../../../models/Morning";
 
 interface MorningHistory {
-  getLastMorning(): Morning | null;
   /** Newest first. */
   listRecentMornings(count: number): Promise<Morning[]>;
   /** Idempotent for each `morning.id`. */
@@ -11,8 +10,8 @@ interface MorningHistory {
 
 interface LiveCallAccess {
   isAllowed(): boolean;
-  getCredentials(signal: AbortSignal): Promise<{ installId: string; entitlement: string }>;
-  countCall(): Promise<void>;
+  getCredentials(): Promise<{ installId: string; entitlementToken: string }>;
+  countCall(serverCallCount: number): Promise<void>;
 }
 
 /** Other features import React Native, so their operations are passed in. The runner needs none. */

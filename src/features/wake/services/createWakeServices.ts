@@ -1,5 +1,5 @@
 import type { Services } from "../../../atoms/Services";
-import { lastMorningAtom, listRecentMornings, saveMorning } from "../../collection";
+import { listRecentMornings, saveMorning } from "../../collection";
 import { getCallCredentials, isLiveCallAllowed, recordLiveCall } from "../../premium";
 import type { WakeServices } from "./WakeServices";
 
@@ -7,14 +7,13 @@ export function createWakeServices(services: Services): WakeServices {
   return {
     ...services,
     morningHistory: {
-      getLastMorning: () => services.store.get(lastMorningAtom),
       listRecentMornings: (count) => listRecentMornings(services, count),
       saveMorning: (morning) => saveMorning(services, morning),
     },
     liveCallAccess: {
       isAllowed: () => isLiveCallAllowed(services),
-      getCredentials: (signal) => getCallCredentials(services, signal),
-      countCall: () => recordLiveCall(services),
+      getCredentials: () => getCallCredentials(services),
+      countCall: (serverCallCount) => recordLiveCall(services, serverCallCount),
     },
   };
 }

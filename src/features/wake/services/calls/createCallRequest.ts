@@ -1,11 +1,13 @@
 import type { CallSessionRequest, RecentMornings } from "@wakeline/common/protocol/callSession";
 
+import { progressAtom } from "../../../../atoms/progress";
 import { userSettingsAtom } from "../../../../atoms/settings";
 import { withTimeout } from "../../../../core/async/withTimeout";
 import { toLocalDate } from "../../../../core/time/zonedTime";
 import type { Morning } from "../../../../models/Morning";
+import type { Streak } from "../../../../models/Progress";
+import type { CallTest } from "../../../../models/WakeRecord";
 import type { WakeServices } from "../WakeServices";
-import type { CallOptions } from "./Call";
 
 const RECENT_MORNING_COUNT = 14;
 const HISTORY_TIMEOUT_MS = 1_000;
@@ -20,40 +22,32 @@ async function loadRecentMornings({ logError, morningHistory }: WakeServices): P
   }
 }
 
-/** `mornings` is ordered from the newest. */
-function summarizeMornings(mornings: Morning[]): RecentMornings {
-  const awakeMornings = mornings.filter(({ stars }) => stars.awake);
-  const dates = [...new Set(mornings.map(({ date }) => date))];
-  const streakEndIndex = dates.findIndex((date) =>
-    awakeMornings.every((morning) => morning.date !== date),
-  );
-
+function summarizeMornings(mornings: Morning[], streak: Streak): RecentMornings {
   return {
     morningCount: mornings.length,
-    awakeCount: awakeMornings.length,
+    awakeCount: mornings.filter(({ stars }) => stars.awake).length,
     gaveUpCount: mornings.filter(({ gaveUp }) => gaveUp).length,
-    streakDayCount: streakEndIndex === -1 ? dates.length : streakEndIndex,
+    streakDayCount: streak.dayCount,
   };
 }
 
 /** Collects everything that a live call sends. Resolves null if no live call is possible. */
 export async function createCallRequest(
   services: WakeServices,
-  { test, signal }: CallOptions,
+  test: CallTest,
 ): Promise<CallSessionRequest | null> {
   const { clock, liveCallAccess, networkMonitor, store } = services;
   if (!liveCallAccess.isAllowed() || !(await networkMonitor.isOnline())) return null;
 
-  const [{ installId, entitlement }, mornings] = await Promise.all([
-    liveCallAccess.getCredentials(signal),
+  const [credentials, mornings] = await Promise.all([
+    liveCallAccess.getCredentials(),
     loadRecentMornings(services),
   ]);
   return {
     ...test,
-    installId,
-    entitlementToken: entitlement,
+    ...credentials,
     firstName: store.get(userSettingsAtom).firstName || undefined,
     localDate: toLocalDate(clock.getNowMs(), clock.getTimeZone()),
-    recentMornings: summarizeMornings(mornings),
+    recentMornings: summarizeMornings(mornings, store.get(progressAtom).streak),
   };
 }

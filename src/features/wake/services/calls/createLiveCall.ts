@@ -64,7 +64,7 @@ export function createLiveCall(services: WakeServices, options: CallOptions): Ca
   function handleEvent(event: CallEvent): void {
     switch (event.type) {
       case "open":
-        onReport({ type: "socketOpened" });
+        onReport({ type: "socketOpened", serverCallCount: event.callsUsed });
         return void streamMicrophone();
       case "turnStart":
         cancelTurn();
@@ -91,7 +91,7 @@ export function createLiveCall(services: WakeServices, options: CallOptions): Ca
   }
 
   async function openConnection(): Promise<void> {
-    const request = await createCallRequest(services, options);
+    const request = await createCallRequest(services, options.test);
     if (request === null) return onReport({ type: "disconnected" });
     connection = openCallConnection(backend, { request, signal, onEvent: handleEvent });
   }

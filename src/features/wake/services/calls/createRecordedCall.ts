@@ -46,7 +46,7 @@ export function createRecordedCall(services: Services, options: CallOptions): Ca
     nextTurn = planReplyTurn(result, locale);
     if (result.cue !== "noInput") {
       onReport({ type: "userText", text });
-      onReport({ type: "testResult", progress, isPassed: result.isPassed });
+      onReport({ type: "testResult", grade: result.grade, progress, isPassed: result.isPassed });
     }
     return result.cue;
   }

@@ -27,6 +27,13 @@ export function createTurnPlayer(
 ): (parts: TurnPart[], signal: AbortSignal) => Promise<void> {
   const { test, onReport } = options;
   const phoneVoice = createPhoneVoice(services, options);
+  const lineOutputs = {
+    audioPlayer: services.audioPlayer,
+    speechSynthesizer: {
+      ...services.speechSynthesizer,
+      hasOfflineVoice: phoneVoice.hasOfflineVoice,
+    },
+  };
   const previousLineIndexes: Partial<Record<Cue, number>> = {};
 
   async function playLine(cue: Cue, signal: AbortSignal): Promise<void> {
@@ -47,7 +54,7 @@ export function createTurnPlayer(
 
     const line = { callerId, cue, lineIndex, text: texts[lineIndex] ?? "", locale };
     onReport({ type: "callerText", text: line.text });
-    await runPlayback((playback) => speakCallerLine(services, line, playback), {
+    await runPlayback((playback) => speakCallerLine(lineOutputs, line, playback), {
       ...options,
       signal,
     });

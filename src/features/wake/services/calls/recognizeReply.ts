@@ -1,5 +1,6 @@
 import type { RecognitionOptions, SpeechRecognizer } from "../../../../core/platform/audio";
-import { createWatchdog, waitForAbort } from "./abortSignals";
+import { waitForAbort } from "./abortSignals";
+import { createWatchdog } from "./createWatchdog";
 
 /** Ends a reply that never pauses, such as a radio in the room. */
 const MAX_REPLY_DURATION_MS = 30_000;

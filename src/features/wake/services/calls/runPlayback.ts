@@ -1,6 +1,7 @@
 import type { PlaybackOptions } from "../../../../core/platform/audio";
-import { createWatchdog, waitForAbort } from "./abortSignals";
+import { waitForAbort } from "./abortSignals";
 import type { CallOptions } from "./Call";
+import { createWatchdog } from "./createWatchdog";
 
 // The native tone is back 5 s after the last progress. The idle timeout is longer, because some
 // synthesizers start slowly or report no progress.

@@ -47,7 +47,7 @@ export function createEffectExecutor(
       case "syncSchedule":
         return services.syncSchedule();
       case "countLiveCall":
-        return liveCallAccess.countCall();
+        return liveCallAccess.countCall(effect.serverCallCount);
       case "saveMathSkill":
         return mathSkillAtom.update(services, () => effect.mathSkill);
       default:

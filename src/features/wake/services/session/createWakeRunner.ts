@@ -1,35 +1,11 @@
-import { pickSeed } from "@wakeline/common/challenge/random";
-
-import { alarmListAtom } from "../../../../atoms/alarms";
-import { callLocaleAtom } from "../../../../atoms/localization";
-import { mathSkillAtom, wakeStateAtom } from "../../../../atoms/wake";
+import { wakeStateAtom } from "../../../../atoms/wake";
 import { reduceWake } from "../../../../core/wake/reduceWake";
-import { TICK_INTERVAL_MS, type WakeContext } from "../../../../core/wake/Transition";
+import { TICK_INTERVAL_MS } from "../../../../core/wake/Transition";
 import type { DispatchWakeEvent, WakeEvent } from "../../../../core/wake/WakeEvent";
 import { getShownSession, type WakeState } from "../../../../core/wake/WakeState";
 import type { WakeServices } from "../WakeServices";
 import { createEffectExecutor } from "./createEffectExecutor";
-
-function readContext({
-  clock,
-  lifecycle,
-  morningHistory,
-  random,
-  store,
-}: WakeServices): WakeContext {
-  return {
-    nowMs: clock.getNowMs(),
-    monotonicMs: clock.getMonotonicMs(),
-    bootId: clock.getBootId(),
-    timeZone: clock.getTimeZone(),
-    seed: pickSeed(random.getFloat),
-    isForeground: lifecycle.isForeground(),
-    alarms: store.get(alarmListAtom),
-    callLocale: store.get(callLocaleAtom),
-    lastMorning: morningHistory.getLastMorning(),
-    mathSkill: store.get(mathSkillAtom),
-  };
-}
+import { readWakeContext } from "./readWakeContext";
 
 /** Feeds events to `reduceWake` and executes its effects, until `signal` aborts. */
 export function createWakeRunner(services: WakeServices, signal: AbortSignal): DispatchWakeEvent {
@@ -50,7 +26,11 @@ export function createWakeRunner(services: WakeServices, signal: AbortSignal): D
   }
 
   function processEvent(event: WakeEvent): void {
-    const { state, effects } = reduceWake(store.get(wakeStateAtom), event, readContext(services));
+    const { state, effects } = reduceWake(
+      store.get(wakeStateAtom),
+      event,
+      readWakeContext(services),
+    );
     store.set(wakeStateAtom, state);
     updateTicks(state);
     effects.forEach(executeEffect);

@@ -1,14 +1,12 @@
 import { unreadableKeysAtom } from "../../../../atoms/storageStatus";
 import { wakeRecordAtom, wakeRunnerAtom } from "../../../../atoms/wake";
 import { createSerialQueue } from "../../../../core/async/createSerialQueue";
-import { withTimeout } from "../../../../core/async/withTimeout";
 import type { Unsubscribe } from "../../../../core/platform/events";
+import { readFiredOccurrences } from "../../../../core/scheduling/readFiredOccurrences";
 import type { DispatchWakeEvent } from "../../../../core/wake/WakeEvent";
 import type { WakeServices } from "../WakeServices";
 import { createRetrier } from "./createRetrier";
 import { createWakeRunner } from "./createWakeRunner";
-
-const LISTING_TIMEOUT_MS = 3_000;
 
 function watchRecordRecovery({ store }: WakeServices, dispatch: DispatchWakeEvent): Unsubscribe {
   const isUnreadable = (): boolean => store.get(unreadableKeysAtom).includes(wakeRecordAtom.key);
@@ -31,9 +29,7 @@ export async function startWakeRunner(services: WakeServices): Promise<Unsubscri
   const enqueueListing = createSerialQueue();
 
   async function listOccurrences(): Promise<void> {
-    const listing = ringer.listFiredOccurrences();
-    const occurrences = await withTimeout(listing, LISTING_TIMEOUT_MS, "listFiredOccurrences");
-    dispatch({ type: "occurrencesListed", occurrences });
+    dispatch({ type: "occurrencesListed", occurrences: await readFiredOccurrences(ringer) });
   }
 
   const attemptListing = createRetrier(() => enqueueListing(listOccurrences), {
