@@ -83,7 +83,7 @@ describe("a reward", () => {
     const app = await openCollection({ progress: { xp: 20 } });
     await app.press(/All rewards/);
 
-    await app.press("Lighthouse, Call scene, Level 5, Locked, Premium");
+    await app.press("Lighthouse, Call scene, Locked, Premium, Level 5");
 
     expect(screen.getByText(/Unlocks at level 5\sStars to go: 10/)).toBeVisible();
   });
@@ -101,7 +101,7 @@ describe("a reward", () => {
   it("can be unequipped", async () => {
     const app = await openCollection();
 
-    await app.press("New Riser, Title, Level 1, Equipped");
+    await app.press("New Riser, Title, Equipped, Level 1");
     await app.press("Unequip");
 
     expect(getStoredEquipment(app).title).toBeNull();
@@ -117,7 +117,7 @@ describe("an equipped Premium frame after the trial", () => {
   it("is not in use", async () => {
     await openCollection(options);
 
-    expect(screen.getByRole("button", { name: "Mosaic, Frame, Level 12, Premium" })).toBeVisible();
+    expect(screen.getByRole("button", { name: "Mosaic, Frame, Premium, Level 12" })).toBeVisible();
   });
 
   it("is in use again once Premium returns", async () => {

@@ -29,7 +29,7 @@ describe("the Prayer tab", () => {
   it("shows the last third of the night", async () => {
     await openPrayerTab(LONDON);
 
-    expect(screen.getByRole("summary", { name: "Tahajjud" })).toHaveTextContent(/01:40–06:22/);
+    expect(screen.getByRole("group", { name: "Tahajjud" })).toHaveTextContent(/01:40–06:22/);
   });
 
   it("shows suhoor and iftar in Ramadan", async () => {
@@ -37,11 +37,11 @@ describe("the Prayer tab", () => {
 
     await openPrayerTab(LONDON, { now: "2027-02-15T12:00:00Z" });
 
-    expect(screen.getByRole("summary", { name: "Suhoor ends" })).toHaveTextContent(
+    expect(screen.getByRole("group", { name: "Suhoor ends" })).toHaveTextContent(
       toLocalTime(fajr, "UTC"),
       { exact: false },
     );
-    expect(screen.getByRole("summary", { name: "Iftar" })).toHaveTextContent(
+    expect(screen.getByRole("group", { name: "Iftar" })).toHaveTextContent(
       toLocalTime(maghrib, "UTC"),
       { exact: false },
     );

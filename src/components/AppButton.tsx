@@ -38,10 +38,6 @@ const Container = styled(Touchable)<{ $color: ColorName | null; $minHeight: numb
   background-color: ${({ theme, $color }) => ($color ? theme.colors[$color] : "transparent")};
 `;
 
-const Label = styled(AppText)`
-  flex-shrink: 1;
-`;
-
 /** A Material button whose label wraps. Paper's truncates long translations and large text. */
 export function AppButton(props: AppButtonProps): ReactNode {
   const {
@@ -67,13 +63,18 @@ export function AppButton(props: AppButtonProps): ReactNode {
       $minHeight={touchTarget[size]}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors[content]} />
+        <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
         icon && <AppIcon name={icon} size={20} color={content} />
       )}
-      <Label variant={size === "ringing" ? "titleMedium" : "labelLarge"} color={content} isCentered>
+      <AppText
+        maxFontSizeMultiplier={size === "ringing" ? 1.4 : undefined}
+        variant={size === "ringing" ? "titleMedium" : "labelLarge"}
+        color={content}
+        isCentered
+      >
         {label}
-      </Label>
+      </AppText>
     </Container>
   );
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, useContext } from "react";
-import { Modal } from "react-native";
+import { type ReactNode, useContext, useEffect } from "react";
+import { Keyboard, Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { IsCoveredContext } from "../hooks/useIsScreenVisible";
@@ -15,6 +15,9 @@ export interface AppModalProps {
 export function AppModal({ title, onClose, children }: AppModalProps): ReactNode {
   const isCovered = useContext(IsCoveredContext);
 
+  // On Android, the keyboard of the form underneath would cover a sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       aria-label={title}
@@ -26,7 +29,7 @@ export function AppModal({ title, onClose, children }: AppModalProps): ReactNode
       onRequestClose={onClose}
     >
       <BottomTabBarHeightContext value={undefined}>
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        <GestureHandlerRootView onAccessibilityEscape={onClose}>{children}</GestureHandlerRootView>
       </BottomTabBarHeightContext>
     </Modal>
   );

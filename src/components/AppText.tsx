@@ -1,7 +1,8 @@
 import styled from "styled-components/native";
 
 import type { ThemeColors } from "../theme/createColors";
-import { type TextVariant, typography } from "../theme/typography";
+import type { LocaleTypography } from "../theme/localeTypography";
+import { getMaxFontScale, type TextVariant, typography } from "../theme/typography";
 
 export type ColorName = Exclude<keyof ThemeColors, "elevation">;
 
@@ -13,16 +14,33 @@ interface AppTextProps {
 
 const STYLE_PROP_NAMES = ["variant", "color", "isCentered"];
 
+function createFontCss(variant: TextVariant, locale: LocaleTypography): string {
+  const { fontFamily, fontSize, fontWeight, lineHeight } = typography[variant];
+  const isNumeric = variant.startsWith("display");
+
+  return `
+    ${isNumeric || !locale.usesSystemFont ? `font-family: ${fontFamily};` : ""}
+    font-size: ${fontSize}px;
+    font-variant: ${isNumeric ? "tabular-nums" : "proportional-nums"};
+    font-weight: ${fontWeight};
+    line-height: ${isNumeric ? lineHeight : Math.round(lineHeight * locale.lineHeightScale)}px;
+  `;
+}
+
 export const AppText = styled.Text.withConfig({
   shouldForwardProp: (name) => !STYLE_PROP_NAMES.includes(name),
-})<AppTextProps>`
+}).attrs<AppTextProps>(
+  ({ variant = "bodyMedium", maxFontSizeMultiplier = getMaxFontScale(variant) }) => ({
+    maxFontSizeMultiplier,
+  }),
+)`
+  flex-shrink: 1;
   color: ${({ theme, color = "onSurface" }) => theme.colors[color]};
   text-align: ${({ isCentered }) => (isCentered ? "center" : "start")};
-  ${({ variant = "bodyMedium" }) => `
-    font-family: ${typography[variant].fontFamily};
-    font-size: ${typography[variant].fontSize}px;
-    font-variant: ${variant.startsWith("display") ? "tabular-nums" : "proportional-nums"};
-    font-weight: ${typography[variant].fontWeight};
-    line-height: ${typography[variant].lineHeight}px;
-  `}
+  ${({ theme, variant = "bodyMedium" }) => createFontCss(variant, theme)}
+`;
+
+/** Digits of equal width, which neither jitter while they count nor misalign in a column. */
+export const TabularText = styled(AppText)`
+  font-variant: tabular-nums;
 `;

@@ -5,6 +5,7 @@ import { useFormatter } from "../hooks/useFormatter";
 import { AppText } from "./AppText";
 import { IconAction } from "./IconAction";
 import { Fill, Row } from "./layout";
+import { LiveText } from "./LiveText";
 
 /** Each month is YYYY-MM. An undefined neighbor disables its button. */
 interface MonthSelectorProps {
@@ -34,11 +35,16 @@ export function MonthSelector({
         onPress={() => onSelect(previousMonth)}
       />
       <Fill>
-        <AppText role="heading" aria-live="polite" variant="titleMedium" isCentered>
+        <LiveText role="heading" variant="titleMedium" isCentered maxFontSizeMultiplier={1.5}>
           {formatDate(`${month}-01`, "monthYear")}
-        </AppText>
+        </LiveText>
         {description !== undefined && (
-          <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
+          <AppText
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            isCentered
+            maxFontSizeMultiplier={1.5}
+          >
             {description}
           </AppText>
         )}

@@ -46,9 +46,7 @@ export function NumberPad({
         $color={keyColor}
         onPress={() => onChange((value + digit).slice(0, maxLength))}
       >
-        <AppText variant="headlineMedium" maxFontSizeMultiplier={1.3}>
-          {localizeDigits(digit)}
-        </AppText>
+        <AppText variant="headlineMedium">{localizeDigits(digit)}</AppText>
       </Key>
     );
   }

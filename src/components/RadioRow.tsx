@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AppIcon } from "./AppIcon";
-import { ListRow, type ListRowProps } from "./ListRow";
+import { ListRowContent, type ListRowProps } from "./ListRow";
 import { Touchable } from "./Touchable";
 
 export interface Option<Value> {
@@ -24,7 +24,7 @@ export function RadioRow({ isSelected, onSelect, ...rowProps }: RadioRowProps): 
       aria-checked={isSelected}
       onPress={onSelect}
     >
-      <ListRow
+      <ListRowContent
         {...rowProps}
         trailing={
           isSelected ? (

@@ -48,14 +48,16 @@ export function SafeAreaFrame({
 }: SafeAreaFrameProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : bottom;
 
+  // The keyboard covers the bottom inset, so the offset keeps it from being left free twice.
   return (
-    <Root behavior="padding">
+    <Root behavior="padding" keyboardVerticalOffset={-bottomInset}>
       {background}
       <Fill
         style={{
           marginTop: top,
-          marginBottom: isAboveTabBar ? 0 : bottom,
+          marginBottom: bottomInset,
           marginHorizontal: Math.max(left, right),
         }}
       >

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import styled, { useTheme } from "styled-components/native";
+import styled from "styled-components/native";
 
-import { radius, spacing, touchTarget } from "../theme/tokens";
-import { typography } from "../theme/typography";
+import { radius, spacing } from "../theme/tokens";
 import { AppIcon } from "./AppIcon";
+import { AppTextInput } from "./AppTextInput";
 import { Row } from "./layout";
 
 const MAX_QUERY_LENGTH = 100;
@@ -17,32 +17,21 @@ interface SearchFieldProps {
 
 const Container = styled(Row)`
   gap: ${spacing.md}px;
+  min-height: 56px;
   margin: 0 ${spacing.lg}px ${spacing.sm}px;
   padding: 0 ${spacing.lg}px;
   border-radius: ${radius.xl}px;
   background-color: ${({ theme }) => theme.colors.surfaceVariant};
 `;
 
-const Input = styled.TextInput`
-  flex: 1;
-  min-width: 0;
-  min-height: ${touchTarget.ringing}px;
-  color: ${({ theme }) => theme.colors.onSurface};
-  font-family: ${typography.bodyLarge.fontFamily};
-  font-size: ${typography.bodyLarge.fontSize}px;
-`;
-
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
-  const { colors } = useTheme();
-
   return (
     <Container>
       <AppIcon name="magnify" />
-      <Input
+      <AppTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.onSurfaceVariant}
         autoCorrect={false}
         autoFocus={autoFocus}
         enterKeyHint="search"

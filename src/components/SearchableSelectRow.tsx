@@ -7,8 +7,8 @@ import styled from "styled-components/native";
 import { spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { EmptyState } from "./EmptyState";
-import { ListRow } from "./ListRow";
 import { ModalScreen } from "./ModalScreen";
+import { PickerRow } from "./PickerRow";
 import { RadioRow } from "./RadioRow";
 import { SearchField } from "./SearchField";
 import type { SelectRowProps } from "./SelectRow";
@@ -34,14 +34,18 @@ function OptionSearch<Value>({
     options.map(({ label, description = "" }) => foldText(`${label} ${description}`)),
   );
   const foldedQuery = foldText(query).trim();
+  const matches = options.filter((_, index) => searchTexts[index]?.includes(foldedQuery));
+  const selectedMatches = matches.filter((option) => option.value === value);
+  const otherMatches = matches.filter((option) => option.value !== value);
 
   return (
     <>
       <SearchField label={t("common.search")} value={query} onChange={setQuery} />
       <FlatList
-        data={options.filter((_, index) => searchTexts[index]?.includes(foldedQuery))}
+        data={[...selectedMatches, ...otherMatches]}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         renderItem={({ item }) => (
           <RadioRow
             title={item.label}
@@ -67,29 +71,18 @@ function OptionSearch<Value>({
 export function SearchableSelectRow<Value>({
   options,
   value,
-  onChange,
   note,
   ...rowProps
 }: SearchableSelectRowProps<Value>): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function selectValue(selectedValue: Value): void {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
-
   return (
-    <>
-      <ListRow
-        {...rowProps}
-        description={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ModalScreen title={rowProps.title} onClose={() => setIsOpen(false)}>
+    <PickerRow
+      {...rowProps}
+      description={options.find((option) => option.value === value)?.label}
+      renderPicker={(selectValue, closePicker) => (
+        <ModalScreen title={rowProps.title} onClose={closePicker}>
           <OptionSearch options={options} value={value} note={note} onChange={selectValue} />
         </ModalScreen>
       )}
-    </>
+    />
   );
 }

@@ -14,14 +14,15 @@ interface SegmentedControlProps<Value> {
 }
 
 const Group = styled.View<{ $direction: "row" | "column" }>`
-  flex-direction: ${({ $direction }) => $direction};
+  flex-flow: ${({ $direction }) => ($direction === "row" ? "row wrap" : "column")};
   border-radius: ${radius.md}px;
   background-color: ${({ theme }) => theme.colors.surfaceVariant};
 `;
 
-const Segment = styled(Touchable)<{ $isSelected: boolean }>`
-  flex: 1 1 auto;
+const Segment = styled(Touchable)<{ $isSelected: boolean; $canGrow: boolean }>`
+  flex-grow: ${({ $canGrow }) => ($canGrow ? 1 : 0)};
   justify-content: center;
+  min-width: ${touchTarget.standard}px;
   min-height: ${touchTarget.standard}px;
   padding: ${spacing.xs}px ${spacing.md}px;
   border-radius: ${radius.md}px;
@@ -44,6 +45,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             $isSelected={isSelected}
+            $canGrow={direction === "row"}
             onPress={() => onChange(option.value)}
           >
             <AppText

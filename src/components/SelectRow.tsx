@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { ListRow, type ListRowProps } from "./ListRow";
+import type { ListRowProps } from "./ListRow";
+import { PickerRow } from "./PickerRow";
 import { type Option, RadioRow } from "./RadioRow";
 import { Sheet } from "./Sheet";
 
@@ -14,36 +15,25 @@ export interface SelectRowProps<Value> extends Pick<ListRowProps, "title" | "ico
 export function SelectRow<Value>({
   options,
   value,
-  onChange,
   ...rowProps
 }: SelectRowProps<Value>): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function selectOption(option: Option<Value>): void {
-    setIsOpen(false);
-    onChange(option.value);
-  }
-
   return (
-    <>
-      <ListRow
-        {...rowProps}
-        description={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={rowProps.title} onClose={() => setIsOpen(false)}>
+    <PickerRow
+      {...rowProps}
+      description={options.find((option) => option.value === value)?.label}
+      renderPicker={(selectValue, closePicker) => (
+        <Sheet title={rowProps.title} onClose={closePicker}>
           {options.map((option) => (
             <RadioRow
               key={String(option.value)}
               title={option.label}
               description={option.description}
               isSelected={option.value === value}
-              onSelect={() => selectOption(option)}
+              onSelect={() => selectValue(option.value)}
             />
           ))}
         </Sheet>
       )}
-    </>
+    />
   );
 }

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import styled from "styled-components/native";
 
-import { radius, spacing } from "../theme/tokens";
+import { radius, spacing, touchTarget } from "../theme/tokens";
 import { AppModal, type AppModalProps } from "./AppModal";
 import { AppText } from "./AppText";
 import { IconAction } from "./IconAction";
@@ -16,14 +16,14 @@ import { Column, Fill, Row } from "./layout";
 const DISMISS_DISTANCE = 80;
 const SHRINK_STYLE = { flexShrink: 1 };
 
-const Backdrop = styled.KeyboardAvoidingView`
+const Backdrop = styled.View`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.backdrop};
 `;
 
 const DismissArea = styled.Pressable`
   flex-grow: 1;
-  min-height: 72px;
+  min-height: ${touchTarget.standard}px;
 `;
 
 const Panel = styled.View<{ $bottomInset: number }>`
@@ -68,8 +68,13 @@ export function Sheet({ title, onClose, children }: AppModalProps): ReactNode {
 
   return (
     <AppModal title={title} onClose={onClose}>
-      <Backdrop behavior="padding">
-        <DismissArea aria-hidden tabIndex={-1} onPress={onClose} />
+      <Backdrop>
+        <DismissArea
+          aria-hidden
+          tabIndex={-1}
+          style={{ marginTop: insets.top }}
+          onPress={onClose}
+        />
         <Animated.View style={[SHRINK_STYLE, offsetStyle]}>
           <Panel $bottomInset={insets.bottom}>
             <GestureDetector gesture={dragGesture}>

@@ -1,9 +1,10 @@
-import { useAtom } from "jotai";
+import { type ExtractAtomValue, useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import styled from "styled-components/native";
 
 import { snackbarMessageAtom } from "../atoms/snackbar";
+import { useIsScreenReaderEnabled } from "../hooks/useIsScreenReaderEnabled";
 import { useIsScreenVisible } from "../hooks/useIsScreenVisible";
 import { radius, spacing, touchTarget } from "../theme/tokens";
 import { AppText } from "./AppText";
@@ -11,15 +12,19 @@ import { Row } from "./layout";
 import { Touchable } from "./Touchable";
 
 const DISPLAY_DURATION_MS = 7_000;
+/** Leaves time to move the screen reader's focus to the action. */
+const SCREEN_READER_ACTION_DURATION_MS = 20_000;
 
 const Bar = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: flex-end;
   margin: ${spacing.sm}px ${spacing.lg}px;
   border-radius: ${radius.md}px;
   background-color: ${({ theme }) => theme.colors.inverseSurface};
 `;
 
 const Message = styled(AppText)`
-  flex: 1;
+  flex: 1 1 60%;
   padding: ${spacing.md}px ${spacing.lg}px;
 `;
 
@@ -29,19 +34,22 @@ const Action = styled(Touchable)`
   padding: 0 ${spacing.lg}px;
 `;
 
-export function SnackbarHost(): ReactNode {
-  const [pendingMessage, setMessage] = useAtom(snackbarMessageAtom);
-  const message = useIsScreenVisible() ? pendingMessage : null;
-
-  useEffect(() => {
-    if (message === null) return undefined;
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [message, setMessage]);
-
-  if (message === null) return null;
+function Snackbar({
+  message,
+}: {
+  message: NonNullable<ExtractAtomValue<typeof snackbarMessageAtom>>;
+}): ReactNode {
   const { text, action } = message;
+  const setMessage = useSetAtom(snackbarMessageAtom);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const durationMs =
+    action && isScreenReaderEnabled ? SCREEN_READER_ACTION_DURATION_MS : DISPLAY_DURATION_MS;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message.text), [message]);
+  useEffect(() => {
+    const timer = setTimeout(() => setMessage(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs, message, setMessage]);
 
   function handleActionPress(): void {
     setMessage(null);
@@ -60,4 +68,10 @@ export function SnackbarHost(): ReactNode {
       )}
     </Bar>
   );
+}
+
+export function SnackbarHost(): ReactNode {
+  const message = useAtomValue(snackbarMessageAtom);
+  const isVisible = useIsScreenVisible();
+  return isVisible && message && <Snackbar message={message} />;
 }

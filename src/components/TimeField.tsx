@@ -9,6 +9,7 @@ import {
   parseTimeDraft,
   type TimeDraft,
 } from "../core/time/timeDraft";
+import { useAnnounce } from "../hooks/useAnnouncement";
 import { useFormatter } from "../hooks/useFormatter";
 import { radius } from "../theme/tokens";
 import { typography } from "../theme/typography";
@@ -27,7 +28,7 @@ interface TimeFieldProps {
 }
 
 const DigitInput = styled.TextInput<{ $isInvalid: boolean }>`
-  width: 96px;
+  width: 88px;
   height: 80px;
   padding: 0;
   border-radius: ${radius.md}px;
@@ -47,16 +48,15 @@ export function describeTimeError(t: TFunction, draft: TimeDraft): string | unde
 /** Edits a time by typing or stepping, and says why an invalid one is invalid. */
 export function TimeField({ value, onChange }: TimeFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { localizeDigits } = useFormatter();
+  const { formatTime, localizeDigits } = useFormatter();
+  const announceText = useAnnounce();
   const { time, violatedRange } = parseTimeDraft(value);
 
   function stepTime(minuteCount: number): void {
     if (time === null) return;
-    onChange(
-      createTimeDraft(addMinutesToTime(time, minuteCount), {
-        uses24HourClock: value.period === null,
-      }),
-    );
+    const nextTime = addMinutesToTime(time, minuteCount);
+    onChange(createTimeDraft(nextTime, { uses24HourClock: value.period === null }));
+    void announceText(formatTime(nextTime));
   }
 
   function renderInput(name: "hour" | "minute"): ReactNode {
@@ -72,6 +72,7 @@ export function TimeField({ value, onChange }: TimeFieldProps): ReactNode {
         <DigitInput
           aria-label={field}
           inputMode="numeric"
+          enterKeyHint="done"
           maxLength={2}
           selectTextOnFocus
           allowFontScaling={false}

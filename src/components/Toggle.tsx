@@ -11,8 +11,10 @@ export interface ToggleProps {
   disabled?: boolean;
 }
 
+export const TOGGLE_WIDTH = 52;
+
 const Track = styled.View<{ $isOn: boolean }>`
-  width: 52px;
+  width: ${TOGGLE_WIDTH}px;
   height: 32px;
   align-items: ${({ $isOn }) => ($isOn ? "flex-end" : "flex-start")};
   justify-content: center;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ListRow, type ListRowProps } from "./ListRow";
+import { ListRowContent, type ListRowProps } from "./ListRow";
 import { ToggleIndicator, type ToggleProps } from "./Toggle";
 import { Touchable } from "./Touchable";
 
@@ -17,7 +17,7 @@ export function ToggleRow({ value, onChange, disabled, ...rowProps }: ToggleRowP
       disabled={disabled}
       onPress={() => onChange(!value)}
     >
-      <ListRow {...rowProps} trailing={<ToggleIndicator value={value} />} />
+      <ListRowContent {...rowProps} trailing={<ToggleIndicator value={value} />} />
     </Touchable>
   );
 }

@@ -24,6 +24,13 @@ export const Fill = styled(Column)`
   flex: 1;
 `;
 
+/** Puts two texts at opposite ends, and on separate lines when they do not fit. */
+export const SplitRow = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: ${spacing.sm}px;
+`;
+
 export const Card = styled(Column)`
   padding: ${spacing.lg}px;
   border-radius: ${radius.lg}px;

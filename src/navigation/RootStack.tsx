@@ -13,6 +13,9 @@ import type { StackScreens, TabScreens } from "./types";
 
 const Stack = createNativeStackNavigator();
 
+// On iOS 26 a swipe anywhere goes back, which conflicts with sliders and with swipe to delete.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 interface RootStackProps {
   tabScreens: TabScreens;
   stackScreens: StackScreens;
@@ -40,7 +43,7 @@ export const RootStack = memo(function RootStack({
       theme={createNavigationTheme(theme)}
       direction={display.getLayoutDirection()}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {isOnboarded && (
           <Stack.Screen name="Tabs">{() => <MainTabs screens={tabScreens} />}</Stack.Screen>
         )}

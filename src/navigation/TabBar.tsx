@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, type ViewProps } from "react-native";
 import styled from "styled-components/native";
 
 import { AppIcon, type IconName } from "../components/AppIcon";
@@ -17,6 +18,12 @@ export const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: "Settings", icon: "cog-outline" },
 ];
 
+// VoiceOver says "tab, 1 of 5" only inside an unflattened view with the tab bar trait.
+const BAR_ACCESSIBILITY_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: "tabbar", collapsable: false },
+  default: { role: "tablist" },
+});
+
 const Bar = styled.View<{ $bottomInset: number }>`
   flex-direction: row;
   padding-bottom: ${({ $bottomInset }) => $bottomInset}px;
@@ -27,10 +34,11 @@ const TabButton = styled(Touchable)`
   flex: 1 1 auto;
   align-items: center;
   gap: ${spacing.xs}px;
-  padding: ${spacing.md}px 2px;
+  padding: ${spacing.sm}px 2px;
 `;
 
 const Indicator = styled.View<{ $isSelected: boolean }>`
+  margin: 0 -2px;
   padding: ${spacing.xs}px ${spacing.lg}px;
   border-radius: ${radius.lg}px;
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primaryContainer : theme.colors.card)};
@@ -40,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
 
   return (
-    <Bar role="tablist" $bottomInset={insets.bottom}>
+    <Bar {...BAR_ACCESSIBILITY_PROPS} $bottomInset={insets.bottom}>
       {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const label = t(`tabs.${name}`);

@@ -9,7 +9,7 @@ export type ThemeColors = MD3Theme["colors"] & {
   card: string;
   /** Text over a painted scene, in every theme. */
   onScene: string;
-  /** A translucent panel over a painted scene. */
+  /** A panel over a painted scene, opaque enough that no detail of the scene competes with text. */
   scenePanel: string;
 };
 
@@ -50,7 +50,7 @@ export function createColors(definition: ThemeDefinition, scheme: ColorScheme): 
     onSecondary: getSecondary(100, 20),
     secondaryContainer: getSecondary(90, 26),
     onSecondaryContainer: getSecondary(10, 92),
-    tertiary: getAccent(46, 78),
+    tertiary: getAccent(42, 78),
     onTertiary: getAccent(100, 16),
     tertiaryContainer: getAccent(91, 26),
     onTertiaryContainer: getAccent(12, 92),
@@ -84,6 +84,6 @@ export function createColors(definition: ThemeDefinition, scheme: ColorScheme): 
     },
     card,
     onScene: "#ffffff",
-    scenePanel: "#06121a99",
+    scenePanel: "#06121aeb",
   };
 }

@@ -35,3 +35,10 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** Large type grows less than body text, as it does in both systems' own apps. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const { fontSize } = typography[variant];
+  if (fontSize >= typography.headlineMedium.fontSize) return 1.3;
+  return fontSize >= typography.titleLarge.fontSize ? 1.6 : 2;
+}

@@ -8,7 +8,7 @@ const PAGE_TEXT_ROLES = ["onSurface", "onSurfaceVariant", "primary", "tertiary",
 const TEXT_ROLES_BY_BACKGROUND = {
   background: PAGE_TEXT_ROLES,
   card: PAGE_TEXT_ROLES,
-  surfaceVariant: ["onSurface", "onSurfaceVariant", "primary"],
+  surfaceVariant: ["onSurface", "onSurfaceVariant", "primary", "tertiary"],
   primary: ["onPrimary"],
   primaryContainer: ["onPrimaryContainer"],
   secondaryContainer: ["onSecondaryContainer", "primary"],

@@ -15,7 +15,7 @@ const FULL_SCREEN_STOPS: ScrimStop[] = [
   [0.33, 0.1],
   [0.4, 0.47],
   [0.6, 0.4],
-  [1, 0.4],
+  [1, 0.68],
 ];
 
 /** A card is cropped to the landmark and may have text anywhere. */

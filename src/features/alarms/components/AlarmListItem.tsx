@@ -8,11 +8,12 @@ import { profileListAtom } from "../../../atoms/profiles";
 import { AppButton } from "../../../components/AppButton";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
-import { Card, Fill, Row } from "../../../components/layout";
+import { Card, Fill, Row, SplitRow } from "../../../components/layout";
 import { SwipeToDelete } from "../../../components/SwipeToDelete";
 import { TimeText } from "../../../components/TimeText";
-import { Toggle } from "../../../components/Toggle";
+import { Toggle, TOGGLE_WIDTH } from "../../../components/Toggle";
 import { Touchable } from "../../../components/Touchable";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { spacing } from "../../../theme/tokens";
 import { CallerAvatar } from "../../callers";
@@ -26,6 +27,10 @@ const ToggleSlot = styled.View`
   position: absolute;
   top: ${spacing.lg}px;
   inset-inline-end: ${spacing.lg}px;
+`;
+
+const TimeSlot = styled.View`
+  padding-inline-end: ${TOGGLE_WIDTH + spacing.sm}px;
 `;
 
 const DetailRow = styled(Row)`
@@ -68,14 +73,16 @@ export const AlarmListItem = memo(function AlarmListItem({
               --:--
             </AppText>
           ) : (
-            <TimeText time={time} color={color} />
+            <TimeSlot>
+              <TimeText time={time} color={color} />
+            </TimeSlot>
           )}
           {alarm.label !== "" && (
             <AppText variant="titleMedium" color={color}>
               {alarm.label}
             </AppText>
           )}
-          <AppText color="onSurfaceVariant">{details.filter(Boolean).join(" · ")}</AppText>
+          <AppText color="onSurfaceVariant">{joinDetails(details)}</AppText>
           <DetailRow>
             {alarm.quiet ? (
               <AppIcon name="vibrate" />
@@ -95,18 +102,16 @@ export const AlarmListItem = memo(function AlarmListItem({
           />
         </ToggleSlot>
         {pendingSkipDate !== null && (
-          <Row>
-            <Fill>
-              <AppText variant="labelLarge" color="tertiary">
-                {t("alarms.skipped", { day: formatDate(pendingSkipDate, "weekdayDayMonth") })}
-              </AppText>
-            </Fill>
+          <SplitRow>
+            <AppText variant="labelLarge" color="tertiary">
+              {t("alarms.skipped", { day: formatDate(pendingSkipDate, "weekdayDayMonth") })}
+            </AppText>
             <AppButton
               variant="text"
               label={t("alarms.restore")}
               onPress={() => cancelSkip(alarm)}
             />
-          </Row>
+          </SplitRow>
         )}
       </Card>
     </SwipeToDelete>

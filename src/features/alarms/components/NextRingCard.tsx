@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import styled from "styled-components/native";
 
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
-import { Card, Row } from "../../../components/layout";
+import { Column, Row } from "../../../components/layout";
+import { SceneCard } from "../../../components/sceneSurfaces";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import type { PlanningWindow } from "../../../core/scheduling/planningWindow";
 import { toLocalDate, toLocalTime } from "../../../core/time/zonedTime";
 import { useFormatter } from "../../../hooks/useFormatter";
@@ -19,10 +22,9 @@ interface NextRingCardProps {
   window: PlanningWindow;
 }
 
-const SceneCard = styled(Card)`
+const Container = styled(SceneCard)`
   justify-content: center;
   min-height: 128px;
-  overflow: hidden;
 `;
 
 const ActionRow = styled(Row)`
@@ -45,14 +47,18 @@ function NextRingDetails({ summary, window }: NextRingCardProps): ReactNode {
   const day = formatRelativeDate(toLocalDate(epochMs, window.timeZone), window.today);
   const time = formatTime(toLocalTime(epochMs, window.timeZone));
   return (
-    <>
-      <AppText variant="labelLarge" color="onScene">
-        {t("alarms.next")}
-      </AppText>
-      <AppText variant="headlineLarge" color="onScene">
-        {t("time.in", { duration: formatDuration(epochMs - window.nowMs) })}
-      </AppText>
-      <AppText variant="bodyLarge" color="onScene">{`${day} · ${time}`}</AppText>
+    <Column>
+      <View accessible>
+        <AppText variant="labelLarge" color="onScene">
+          {t("alarms.next")}
+        </AppText>
+        <AppText variant="headlineLarge" color="onScene">
+          {t("time.in", { duration: formatDuration(epochMs - window.nowMs) })}
+        </AppText>
+        <AppText variant="bodyLarge" color="onScene">
+          {joinDetails([day, time])}
+        </AppText>
+      </View>
       {summary.pendingSkipDate === null && (
         <ActionRow>
           <AppButton
@@ -63,15 +69,15 @@ function NextRingDetails({ summary, window }: NextRingCardProps): ReactNode {
           />
         </ActionRow>
       )}
-    </>
+    </Column>
   );
 }
 
 export function NextRingCard(props: NextRingCardProps): ReactNode {
   return (
-    <SceneCard>
+    <Container>
       <CallBackdrop backgroundId={props.summary?.alarm.backgroundId ?? "mountainLake"} />
       <NextRingDetails {...props} />
-    </SceneCard>
+    </Container>
   );
 }

@@ -1,19 +1,19 @@
-import Slider from "@react-native-community/slider";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled, { useTheme } from "styled-components/native";
+import styled from "styled-components/native";
 
 import { AppIcon } from "../../../components/AppIcon";
+import { AppSlider } from "../../../components/AppSlider";
 import { Row } from "../../../components/layout";
 import { PreviewButton } from "../../../components/PreviewButton";
 import { SelectRow } from "../../../components/SelectRow";
 import { useAudioPreview } from "../../../hooks/useAudioPreview";
 import type { QuietTone, WakeOptions } from "../../../models/Alarm";
 import { getToneSoundName, QUIET_TONE_IDS } from "../../../models/tones";
-import { spacing, touchTarget } from "../../../theme/tokens";
+import { spacing } from "../../../theme/tokens";
 
-const VOLUME_STEP = 0.05;
-const SLIDER_STYLE = { flex: 1, height: touchTarget.standard };
+const MAX_PERCENT = 100;
+const STEP_PERCENT = 5;
 
 type QuietTones = WakeOptions["quietTones"];
 
@@ -30,7 +30,6 @@ export function QuietToneFields({
   onChange: (tones: QuietTones) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { playingId, togglePreview } = useAudioPreview<number>();
   const toneOptions = QUIET_TONE_IDS.map((toneId) => ({
     value: toneId,
@@ -56,18 +55,14 @@ export function QuietToneFields({
         />
         <VolumeRow>
           <AppIcon name="volume-medium" />
-          <Slider
-            accessibilityLabel={`${title}, ${t("alarmForm.volume")}`}
-            style={SLIDER_STYLE}
-            minimumValue={VOLUME_STEP}
-            maximumValue={1}
-            step={VOLUME_STEP}
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.outline}
-            thumbTintColor={colors.primary}
-            value={volume}
-            onValueChange={(nextVolume) =>
-              replaceTone(index, { toneId, volume: Number(nextVolume.toFixed(2)) })
+          <AppSlider
+            label={`${title}, ${t("alarmForm.volume")}`}
+            minimumValue={STEP_PERCENT}
+            maximumValue={MAX_PERCENT}
+            step={STEP_PERCENT}
+            value={Math.round(volume * MAX_PERCENT)}
+            onValueChange={(percent) =>
+              replaceTone(index, { toneId, volume: percent / MAX_PERCENT })
             }
           />
           <PreviewButton

@@ -10,6 +10,7 @@ import { TimeField } from "../../../components/TimeField";
 import { TimeText } from "../../../components/TimeText";
 import { ToggleRow } from "../../../components/ToggleRow";
 import { WeekdayPicker } from "../../../components/WeekdayPicker";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import { MINUTE_MS } from "../../../core/time/units";
 import { toLocalTime } from "../../../core/time/zonedTime";
 import { useFormatter } from "../../../hooks/useFormatter";
@@ -66,7 +67,9 @@ export function ScheduleFields({ form, showsCountdown }: ScheduleFieldsProps): R
         </Card>
       )}
       <Column $gap="xs">
-        <SectionTitle>{`${t("time.repeat")} · ${formatRepeatDays(values.days)}`}</SectionTitle>
+        <SectionTitle>
+          {joinDetails([t("time.repeat"), formatRepeatDays(values.days)])}
+        </SectionTitle>
         <WeekdayPicker value={values.days} onChange={(days) => changeValues({ days })} />
       </Column>
       <Section>

@@ -6,10 +6,9 @@ import { useTranslation } from "react-i18next";
 import { profileListAtom } from "../../../atoms/profiles";
 import { AppButton } from "../../../components/AppButton";
 import { EditorScreen } from "../../../components/EditorScreen";
+import { LabelField } from "../../../components/LabelField";
 import { Section } from "../../../components/Section";
 import { SelectRow } from "../../../components/SelectRow";
-import { TextField } from "../../../components/TextField";
-import { MAX_LABEL_LENGTH } from "../../../models/primitives";
 import type { StackRoute } from "../../../navigation/types";
 import { ProofFields } from "../components/ProofFields";
 import { ScheduleFields } from "../components/ScheduleFields";
@@ -34,12 +33,7 @@ export function AlarmEditorScreen(): ReactNode {
       onDelete={deleteAlarm}
     >
       <ScheduleFields form={form} showsCountdown />
-      <TextField
-        label={t("common.label")}
-        value={values.label}
-        lengthLimit={MAX_LABEL_LENGTH}
-        onChangeText={(label) => changeValues({ label })}
-      />
+      <LabelField value={values.label} onChange={(label) => changeValues({ label })} />
       <WakeFields form={form} />
       {!values.quiet && (
         <AppButton

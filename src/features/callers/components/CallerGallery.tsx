@@ -15,6 +15,7 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { SectionTitle } from "../../../components/Section";
 import { Touchable } from "../../../components/Touchable";
 import { useAudioPreview } from "../../../hooks/useAudioPreview";
+import { useIsTextLarge } from "../../../hooks/useIsTextLarge";
 import { radius, spacing } from "../../../theme/tokens";
 import { getCallerName, getCallerRole } from "../services/callerTexts";
 import { previewCaller } from "../services/previewCaller";
@@ -36,9 +37,6 @@ const CallerCard = styled(Row)<{ $isSelected: boolean }>`
 
 const SelectArea = styled(Touchable)`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.md}px;
   padding: ${spacing.md}px;
 `;
 
@@ -50,9 +48,11 @@ export function CallerGallery({
 }: CallerSelectionProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { playingId, togglePreview } = useAudioPreview<CallerId>();
+  const isTextLarge = useIsTextLarge();
 
   function renderCaller(callerId: CallerId | "random"): ReactNode {
     const name = getCallerName(t, callerId);
+    const roleText = <AppText color="onSurfaceVariant">{getCallerRole(t, callerId)}</AppText>;
     return (
       <CallerCard key={callerId} $isSelected={callerId === value}>
         <SelectArea
@@ -60,11 +60,14 @@ export function CallerGallery({
           aria-checked={callerId === value}
           onPress={() => onChange(callerId)}
         >
-          <CallerAvatar callerId={callerId} isFajr={isFajr} size={72} />
-          <Fill>
-            <AppText variant="titleLarge">{name}</AppText>
-            <AppText color="onSurfaceVariant">{getCallerRole(t, callerId)}</AppText>
-          </Fill>
+          <Row $gap="md">
+            <CallerAvatar callerId={callerId} isFajr={isFajr} size={72} />
+            <Fill>
+              <AppText variant="titleLarge">{name}</AppText>
+              {!isTextLarge && roleText}
+            </Fill>
+          </Row>
+          {isTextLarge && roleText}
         </SelectArea>
         {callerId !== "random" && (
           <PreviewButton

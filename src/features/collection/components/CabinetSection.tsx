@@ -7,6 +7,7 @@ import { clockTierAtom, progressAtom } from "../../../atoms/progress";
 import { AppText } from "../../../components/AppText";
 import { Cabinet } from "../../../components/art/Cabinet";
 import { TierClock } from "../../../components/art/TierClock";
+import { SplitRow } from "../../../components/layout";
 import { Section } from "../../../components/Section";
 import { findNextClockTier, TIER_THRESHOLDS } from "../../../core/progress/clockTiers";
 import { listUsablePieces } from "../../../core/progress/rewardAccess";
@@ -14,7 +15,6 @@ import { spacing } from "../../../theme/tokens";
 import { useRewardAccess } from "../hooks/useRewardAccess";
 import { getItemName } from "../services/rewardTexts";
 import { GOAL_ART_SIZE, GoalRow } from "./GoalRow";
-import { SplitRow } from "./layout";
 
 const Figure = styled.View`
   gap: ${spacing.md}px;

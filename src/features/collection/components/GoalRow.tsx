@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import styled from "styled-components/native";
 
 import { AppText } from "../../../components/AppText";
-import { Fill, Row } from "../../../components/layout";
+import { Fill, Row, SplitRow } from "../../../components/layout";
 import { spacing } from "../../../theme/tokens";
-import { SplitRow } from "./layout";
 import { MeterBar } from "./MeterBar";
 
 export const GOAL_ART_SIZE = 56;
@@ -52,7 +52,9 @@ export function GoalRow({ art, name, count, target }: GoalRowProps): ReactNode {
               {statusText}
             </AppText>
           </SplitRow>
-          <MeterBar label={name} value={count} max={target} />
+          <View aria-hidden>
+            <MeterBar label={name} value={count} max={target} />
+          </View>
         </Fill>
       )}
     </Content>

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled from "styled-components/native";
 
 import { AppText } from "../../../components/AppText";
-import { Card, Fill, Row } from "../../../components/layout";
+import { Fill, Row } from "../../../components/layout";
+import { SceneCard } from "../../../components/sceneSurfaces";
 import { DEFAULT_SCENE_ID } from "../../../core/progress/rewardAccess";
 import type { FrameId } from "../../../models/artIds";
 import type { TitleId } from "../../../models/Reward";
@@ -18,10 +18,6 @@ interface LevelCardProps {
   previewTitleId?: TitleId;
   previewFrameId?: FrameId;
 }
-
-const SceneCard = styled(Card)`
-  overflow: hidden;
-`;
 
 export function LevelCard({ previewTitleId, previewFrameId }: LevelCardProps): ReactNode {
   const { t } = useTranslation();

@@ -5,9 +5,8 @@ import { type SharedValue, useDerivedValue } from "react-native-reanimated";
 
 import { progressAtom } from "../../../atoms/progress";
 import { AppText } from "../../../components/AppText";
-import { Column } from "../../../components/layout";
+import { Column, SplitRow } from "../../../components/layout";
 import { getLevel, getXpWithinLevel, MAX_LEVEL, XP_PER_LEVEL } from "../../../core/progress/levels";
-import { SplitRow } from "./layout";
 import { MeterBar } from "./MeterBar";
 
 /** The level and its XP bar, over a scene. `animatedXp` is a total, so the bar wraps at each level. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import styled from "styled-components/native";
 
 import { AppText } from "../../../components/AppText";
@@ -9,13 +8,12 @@ import { ModalScreen } from "../../../components/ModalScreen";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Touchable } from "../../../components/Touchable";
 import { findLock } from "../../../core/progress/rewardAccess";
+import { useIsTextLarge } from "../../../hooks/useIsTextLarge";
 import { SCENE_IDS, type SceneId } from "../../../models/artIds";
 import { radius, spacing } from "../../../theme/tokens";
 import { useRewardAccess } from "../hooks/useRewardAccess";
 import { describeLock, getItemName } from "../services/rewardTexts";
 import { LockMark } from "./rewards/LockMark";
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export interface SceneSelectionProps {
   value: SceneId;
@@ -54,18 +52,18 @@ function SceneTile({
 }: SceneSelectionProps & { sceneId: SceneId }): ReactNode {
   const { t } = useTranslation();
   const lock = findLock(sceneId, useRewardAccess());
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const isSelected = sceneId === value;
 
-  // `disabled` would dim the tile, and with it the text that explains the lock.
   return (
     <Tile
       role="radio"
       aria-checked={isSelected}
-      aria-disabled={lock !== null}
+      disabled={lock !== null}
+      $keepsOpacity
       $isSelected={isSelected}
-      $isFullWidth={fontScale > MAX_TWO_COLUMN_FONT_SCALE}
-      onPress={lock ? undefined : () => onChange(sceneId)}
+      $isFullWidth={isTextLarge}
+      onPress={() => onChange(sceneId)}
     >
       <Thumbnail>
         <Scene sceneId={sceneId} />

@@ -9,6 +9,8 @@ import { AppText } from "../../../components/AppText";
 import { Notice } from "../../../components/Notice";
 import { SafeAreaFrame } from "../../../components/SafeAreaFrame";
 import { acknowledgeUnlocks, getNewUnlocks, hasUnlocks } from "../../../core/progress/achievements";
+import { countStars } from "../../../core/progress/morningMetrics";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useRunAction } from "../../../hooks/useRunAction";
 import type { SceneId } from "../../../models/artIds";
 import { spacing } from "../../../theme/tokens";
@@ -40,6 +42,8 @@ export function MorningResult({ backgroundId, onDone, ...outcome }: MorningResul
   const hasSaveFailed = useAtomValue(hasMorningSaveFailedAtom);
   const unlocks = getNewUnlocks(progress);
   const { stars } = outcome.morning;
+  const title = t(stars.awake ? "morningResult.awakeTitle" : "morningResult.gaveUpTitle");
+  useAnnouncement(`${title}\n${t("mornings.starCount", { value: countStars(outcome.morning) })}`);
 
   function confirmResult(): void {
     onDone();
@@ -53,14 +57,8 @@ export function MorningResult({ backgroundId, onDone, ...outcome }: MorningResul
     >
       <ResultScrollView hasUnlocks={hasUnlocks(unlocks)}>
         <Header>
-          <AppText
-            role="heading"
-            variant="headlineLarge"
-            color="onScene"
-            isCentered
-            maxFontSizeMultiplier={1.2}
-          >
-            {t(stars.awake ? "morningResult.awakeTitle" : "morningResult.gaveUpTitle")}
+          <AppText role="heading" variant="headlineLarge" color="onScene" isCentered>
+            {title}
           </AppText>
           <StarPlate stars={stars} />
         </Header>

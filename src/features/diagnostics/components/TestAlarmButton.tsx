@@ -23,7 +23,7 @@ export function TestAlarmButton(): ReactNode {
 
   return (
     <>
-      <AppText variant="bodySmall" color="onSurfaceVariant" isCentered>
+      <AppText variant="bodySmall" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.3}>
         {t("diagnostics.testDescription")}
       </AppText>
       <AppButton

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native-paper";
 
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { ListRow } from "../../../components/ListRow";
+import { LoadingIndicator } from "../../../components/LoadingIndicator";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
@@ -23,7 +23,11 @@ function CheckRow({ check, onFix }: { check: ReadinessCheck; onFix: () => void }
       <ListRow
         leading={<AppIcon name="check-circle" color="primary" />}
         title={title}
-        trailing={<AppText color="onSurfaceVariant">{t("diagnostics.passed")}</AppText>}
+        trailing={
+          <AppText color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+            {t("diagnostics.passed")}
+          </AppText>
+        }
       />
     );
   }
@@ -51,7 +55,7 @@ export function AlarmDiagnosticsScreen(): ReactNode {
   return (
     <Screen title={t("diagnostics.title")} footer={<TestAlarmButton />}>
       {checks === null ? (
-        <ActivityIndicator />
+        <LoadingIndicator label={t("diagnostics.title")} />
       ) : (
         <ScrollContent>
           {checks.every(({ hasPassed }) => hasPassed) && (

@@ -7,6 +7,7 @@ import { AppText } from "../../../components/AppText";
 import { OnboardingArt } from "../../../components/art/OnboardingArt";
 import { CenteredColumn } from "../../../components/layout";
 import { Section } from "../../../components/Section";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { InterfaceLanguageRow, NameField, PrivacySummary, ThemePicker } from "../../settings";
 import type { OnboardingStep } from "../services/onboardingSteps";
 
@@ -22,6 +23,9 @@ const IntroductionColumn = styled(CenteredColumn)`
 `;
 
 function Introduction({ art, title, message }: IntroductionProps): ReactNode {
+  // The screen reader's focus stays on Continue when the step changes.
+  useAnnouncement([title, message].filter(Boolean).join("\n"));
+
   return (
     <IntroductionColumn $gap="md">
       {art && <OnboardingArt {...art} />}

@@ -10,7 +10,7 @@ export function EstimateNote({ ruleId }: { ruleId: HighLatitudeRuleId }): ReactN
   const rule = t(`prayerSettings.highLatitudeRules.${ruleId}`);
 
   return (
-    <AppText variant="bodySmall" color="onSurfaceVariant">
+    <AppText variant="bodySmall" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
       {`${ESTIMATE_MARK} ${t("prayer.estimateNote", { rule })}`}
     </AppText>
   );

@@ -8,6 +8,7 @@ import { SearchableSelectRow } from "../../../components/SearchableSelectRow";
 import { Section } from "../../../components/Section";
 import { listCountries } from "../../../core/cities/listCountries";
 import { listTimeZones } from "../../../core/cities/listTimeZones";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import { useAsyncData } from "../../../hooks/useAsyncData";
 import type { PrayerLocation } from "../../../models/PrayerConfig";
 import type { ResolvedCoordinates } from "../services/resolveCoordinates";
@@ -41,7 +42,7 @@ export function RegionFields({
       <ListRow
         icon="map-marker-radius-outline"
         title={t("prayerLocation.nearestCity")}
-        description={`${nearestCityName} · ${distance}`}
+        description={joinDetails([nearestCityName, distance])}
       />
       <SearchableSelectRow
         icon="flag-outline"

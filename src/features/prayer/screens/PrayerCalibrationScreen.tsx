@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput } from "react-native-paper";
 
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
@@ -33,9 +32,7 @@ export function PrayerCalibrationScreen({ config }: { config: PrayerConfig }): R
           label={t(`prayerNames.${name}`)}
           value={text}
           errorMessage={errorMessage}
-          right={
-            offsetMin !== 0 && <TextInput.Affix text={formatOffset(t, offsetMin, "minutes")} />
-          }
+          suffix={offsetMin === 0 ? undefined : formatOffset(t, offsetMin, "minutes")}
           onChangeText={(typedText) => form.changeText(name, typedText)}
         />
       ))}

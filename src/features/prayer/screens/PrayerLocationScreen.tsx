@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, FlatList } from "react-native";
-import { useTheme } from "styled-components/native";
+import { FlatList } from "react-native";
 
 import { AppButton } from "../../../components/AppButton";
 import { EmptyState } from "../../../components/EmptyState";
 import { ListRow } from "../../../components/ListRow";
+import { LoadingIndicator } from "../../../components/LoadingIndicator";
 import { Screen } from "../../../components/Screen";
 import { SearchField } from "../../../components/SearchField";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import { CityDataFailure } from "../components/CityDataFailure";
 import { useCitySearch } from "../hooks/useCitySearch";
 
 export function PrayerLocationScreen(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { query, setQuery, results, selectCity } = useCitySearch();
 
@@ -22,7 +22,7 @@ export function PrayerLocationScreen(): ReactNode {
     if (results.hasFailed) return <CityDataFailure onRetry={results.retry} />;
     if (query.trim() === "")
       return <EmptyState subject="prayer" message={t("prayerLocation.privacy")} />;
-    if (results.data === null) return <ActivityIndicator size="large" color={colors.primary} />;
+    if (results.data === null) return <LoadingIndicator label={t("prayerLocation.search")} />;
     return <EmptyState subject="search" message={t("common.noResults")} />;
   }
 
@@ -48,7 +48,7 @@ export function PrayerLocationScreen(): ReactNode {
           <ListRow
             icon="map-marker-outline"
             title={city.name}
-            description={[city.regionName, city.countryName].filter(Boolean).join(" · ")}
+            description={joinDetails([city.regionName, city.countryName])}
             onPress={() => selectCity(city)}
           />
         )}

@@ -9,7 +9,6 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import type { PrayerConfig } from "../../../models/PrayerConfig";
 import { ClockDifferenceNotice } from "../components/today/ClockDifferenceNotice";
 import { FastTimes } from "../components/today/FastTimes";
-import { LocationButton } from "../components/today/LocationButton";
 import { NextPrayerCard } from "../components/today/NextPrayerCard";
 import { PrayerLinks } from "../components/today/PrayerLinks";
 import { TahajjudCard } from "../components/today/TahajjudCard";
@@ -25,14 +24,11 @@ export function PrayerTodayScreen({ config }: { config: PrayerConfig }): ReactNo
     <Screen
       title={t("tabs.Prayer")}
       actions={
-        <>
-          <LocationButton location={config.location} />
-          <IconAction
-            icon="tune-variant"
-            label={t("prayerSettings.title")}
-            onPress={() => navigation.navigate("PrayerSettings")}
-          />
-        </>
+        <IconAction
+          icon="tune-variant"
+          label={t("prayerSettings.title")}
+          onPress={() => navigation.navigate("PrayerSettings")}
+        />
       }
     >
       <ScrollContent>

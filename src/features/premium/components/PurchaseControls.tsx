@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Notice } from "../../../components/Notice";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useAccess } from "../hooks/useAccess";
 import { useStorefront } from "../hooks/useStorefront";
 import { describeOffer } from "../services/accessTexts";
@@ -13,6 +14,7 @@ export function PurchaseControls(): ReactNode {
   const { isSubscribed } = useAccess();
   const storefront = useStorefront();
   const { offer, problem, isBusy } = storefront;
+  useAnnouncement(problem && t(`premium.outcomes.${problem}`));
   if (isSubscribed)
     return (
       <AppButton variant="tonal" label={t("premium.manage")} onPress={storefront.openManagement} />

@@ -9,17 +9,17 @@ import { activeProfileAtom } from "../../../atoms/profiles";
 import { AppButton } from "../../../components/AppButton";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
-import { Fill, Row } from "../../../components/layout";
+import { Row, SplitRow } from "../../../components/layout";
 import { ListRow } from "../../../components/ListRow";
 import { Section } from "../../../components/Section";
+import { joinDetails } from "../../../core/i18n/joinDetails";
 import { useFormatter } from "../../../hooks/useFormatter";
 import type { Profile } from "../../../models/Profile";
 import { spacing } from "../../../theme/tokens";
 import { describeWakeOptions, getProfileName } from "../../alarms";
 import { CallerAvatar } from "../../callers";
 
-const StatusRow = styled(Row)`
-  gap: ${spacing.sm}px;
+const StatusRow = styled(SplitRow)`
   min-height: 56px;
   padding: 0 ${spacing.lg}px ${spacing.sm}px;
 `;
@@ -46,15 +46,17 @@ export function ProfileCard({
       <ListRow
         leading={<CallerAvatar callerId={template.callerId} isFajr={template.isFajr} size={56} />}
         title={name}
-        description={`${template.isFajr ? t("alarms.fajrLabel") : formatTime(template.time)} · ${describeWakeOptions(t, template)}`}
+        description={joinDetails([
+          template.isFajr ? t("alarms.fajrLabel") : formatTime(template.time),
+          describeWakeOptions(t, template),
+        ])}
         onPress={() => navigation.navigate("ProfileEditor", { profileId: profile.id })}
       />
       <StatusRow>
-        <Fill>
-          <AppText color="onSurfaceVariant">
-            {t("profiles.alarmCount", { value: alarmCount })}
-          </AppText>
-        </Fill>
+        <AppText color="onSurfaceVariant">
+          {t("profiles.alarmCount", { value: alarmCount })}
+        </AppText>
+
         {isActive ? (
           <Row $gap="sm">
             <AppIcon name="check-circle" color="primary" />

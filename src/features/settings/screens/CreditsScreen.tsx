@@ -1,14 +1,22 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
+import styled from "styled-components/native";
 
+import { displayName } from "../../../../app.json";
 import { AppText } from "../../../components/AppText";
-import { LeftToRight } from "../../../components/layout";
+import { AppLogo } from "../../../components/art/AppLogo";
+import { CenteredColumn, LeftToRight } from "../../../components/layout";
 import { ListRow } from "../../../components/ListRow";
 import { ModalScreen } from "../../../components/ModalScreen";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
+import { spacing } from "../../../theme/tokens";
 import notices from "../generated/notices.json";
+
+const Header = styled(CenteredColumn)`
+  padding: ${spacing.lg}px;
+`;
 
 export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +25,12 @@ export function CreditsScreen(): ReactNode {
   return (
     <Screen title={t("settings.credits")}>
       <FlatList
+        ListHeaderComponent={
+          <Header $gap="sm">
+            <AppLogo size={72} />
+            <AppText variant="titleLarge">{displayName}</AppText>
+          </Header>
+        }
         data={notices}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
@@ -30,7 +44,7 @@ export function CreditsScreen(): ReactNode {
       {openNotice && (
         <ModalScreen title={openNotice.name} onClose={() => setOpenNotice(null)}>
           <ScrollContent>
-            <LeftToRight>
+            <LeftToRight tabIndex={0}>
               <AppText variant="bodySmall" selectable>
                 {openNotice.text}
               </AppText>

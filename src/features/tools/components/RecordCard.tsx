@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import styled from "styled-components/native";
 
 import { AppText } from "../../../components/AppText";
-import { Card, Row } from "../../../components/layout";
+import { Card, SplitRow } from "../../../components/layout";
 import { SwipeToDelete } from "../../../components/SwipeToDelete";
 import { TimeText } from "../../../components/TimeText";
 import { Touchable } from "../../../components/Touchable";
@@ -32,12 +32,6 @@ const Summary = styled(Touchable)`
   flex: 1;
 `;
 
-const TimeRow = styled(Row)`
-  flex-wrap: wrap;
-  justify-content: space-between;
-  column-gap: ${spacing.md}px;
-`;
-
 /** An event or a habit in its list. */
 export function RecordCard(props: RecordCardProps): ReactNode {
   const { time, title, description, isActive, badge, trailing, onPress, onDelete } = props;
@@ -47,10 +41,10 @@ export function RecordCard(props: RecordCardProps): ReactNode {
     <SwipeToDelete onDelete={onDelete}>
       <Container>
         <Summary onPress={onPress}>
-          <TimeRow>
+          <SplitRow>
             <TimeText time={time} variant="displaySmall" color={color} />
             {badge}
-          </TimeRow>
+          </SplitRow>
           <AppText variant="titleMedium" color={color}>
             {title}
           </AppText>

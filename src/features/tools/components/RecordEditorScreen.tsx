@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { EditorScreen } from "../../../components/EditorScreen";
 import { FieldError } from "../../../components/FieldError";
+import { LabelField } from "../../../components/LabelField";
 import { Card, Column } from "../../../components/layout";
 import { TimeField } from "../../../components/TimeField";
 import type { EditableRecord, RecordEditor } from "../hooks/useRecordEditor";
-import { LabelField } from "./LabelField";
 
 interface RecordEditorScreenProps {
   /** Selects the title. */

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { FieldError } from "../../../components/FieldError";
+import { LabelField } from "../../../components/LabelField";
 import { CenteredColumn } from "../../../components/layout";
 import { NumberPad } from "../../../components/NumberPad";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { DURATION_ENTRY_LENGTH, parseDurationEntryMs } from "../../../core/tools/durationEntry";
 import { spacing } from "../../../theme/tokens";
-import { LabelField } from "../components/LabelField";
 import { DurationDisplay } from "../components/timers/DurationDisplay";
 import { TimerPresets } from "../components/timers/TimerPresets";
 import { useTimerEditor } from "../hooks/useTimerEditor";

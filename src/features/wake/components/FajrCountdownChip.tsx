@@ -1,27 +1,17 @@
 import { useAtomValue } from "jotai";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled from "styled-components/native";
 
 import { prayerConfigAtom } from "../../../atoms/prayer";
 import { AppIcon } from "../../../components/AppIcon";
-import { Row } from "../../../components/layout";
+import { AppText } from "../../../components/AppText";
+import { SceneChip } from "../../../components/sceneSurfaces";
 import { MINUTE_MS } from "../../../core/time/units";
 import { findFajrCountdown } from "../../../core/wake/findFajrCountdown";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useNowMs } from "../../../hooks/useNowMs";
-import { radius, spacing } from "../../../theme/tokens";
-import { SceneText } from "./scenePanels";
 
 const COUNTDOWN_ICONS = { fajr: "moon-waning-crescent", sunrise: "weather-sunset-up" } as const;
-
-const SceneChip = styled(Row)`
-  flex-shrink: 1;
-  gap: ${spacing.sm}px;
-  padding: ${spacing.xs}px ${spacing.md}px;
-  border-radius: ${radius.lg}px;
-  background-color: ${({ theme }) => theme.colors.scenePanel};
-`;
 
 export const FajrCountdownChip = memo(function FajrCountdownChip(): ReactNode {
   const { t } = useTranslation();
@@ -33,9 +23,9 @@ export const FajrCountdownChip = memo(function FajrCountdownChip(): ReactNode {
   return (
     <SceneChip>
       <AppIcon name={COUNTDOWN_ICONS[name]} size={18} color="tertiary" />
-      <SceneText variant="titleMedium">
+      <AppText variant="titleSmall" color="onScene" maxFontSizeMultiplier={1.3}>
         {t(`wakeCall.countdown.${name}`, { duration: formatDuration(remainingMs) })}
-      </SceneText>
+      </AppText>
     </SceneChip>
   );
 });

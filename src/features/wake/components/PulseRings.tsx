@@ -11,6 +11,7 @@ import Animated, {
 import styled, { useTheme } from "styled-components/native";
 
 import type { ColorName } from "../../../components/AppText";
+import { useIsScreenVisible } from "../../../hooks/useIsScreenVisible";
 import { radius } from "../../../theme/tokens";
 
 const PULSE_DURATION_MS = 1_800;
@@ -49,12 +50,14 @@ function PulseRing({ progress, phase, backgroundColor }: PulseRingProps): ReactN
 export function PulseRings({ color }: { color: ColorName }): ReactNode {
   const { colors } = useTheme();
   const progress = useSharedValue(0);
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
+    if (!isVisible) return undefined;
     const pulse = withTiming(1, { duration: PULSE_DURATION_MS, easing: Easing.linear });
     progress.set(withRepeat(pulse, -1));
     return () => cancelAnimation(progress);
-  }, [progress]);
+  }, [isVisible, progress]);
 
   return (
     <RingLayer>

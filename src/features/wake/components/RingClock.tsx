@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import styled from "styled-components/native";
+import { useWindowDimensions } from "react-native";
 
 import { timeZoneAtom } from "../../../atoms/system";
 import { CenteredColumn } from "../../../components/layout";
@@ -9,20 +9,19 @@ import { MINUTE_MS } from "../../../core/time/units";
 import { toLocalTime } from "../../../core/time/zonedTime";
 import { useNowMs } from "../../../hooks/useNowMs";
 import type { WakeSession } from "../../../models/WakeRecord";
-import { spacing } from "../../../theme/tokens";
 import { RingLabels } from "./RingLabels";
 
-const Container = styled(CenteredColumn)`
-  margin-top: ${spacing.sm}px;
-`;
+/** A shorter window needs the height for the prompt, and its status bar shows the time. */
+const MIN_WINDOW_HEIGHT = 720;
 
 export function RingClock({ session }: { session: WakeSession }): ReactNode {
   const time = toLocalTime(useNowMs(MINUTE_MS), useAtomValue(timeZoneAtom));
+  const { height, fontScale } = useWindowDimensions();
 
   return (
-    <Container>
-      <TimeText time={time} color="onScene" />
+    <CenteredColumn>
+      {height >= MIN_WINDOW_HEIGHT * fontScale && <TimeText time={time} color="onScene" />}
       <RingLabels session={session} />
-    </Container>
+    </CenteredColumn>
   );
 }

@@ -9,6 +9,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { useTheme } from "styled-components/native";
 
+import { useIsScreenVisible } from "../../../hooks/useIsScreenVisible";
+
 /** One fade in and out is 0.5 Hz, far below the 3 Hz that can cause seizures. */
 const FADE_DURATION_MS = 1_000;
 const MAX_OPACITY = 0.4;
@@ -17,15 +19,17 @@ const MAX_OPACITY = 0.4;
 export function ScreenPulse(): ReactNode {
   const { colors } = useTheme();
   const opacity = useSharedValue(0);
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
+    if (!isVisible) return undefined;
     const fadeIn = withTiming(MAX_OPACITY, {
       duration: FADE_DURATION_MS,
       reduceMotion: ReduceMotion.Never,
     });
     opacity.set(withRepeat(fadeIn, -1, true, undefined, ReduceMotion.Never));
     return () => cancelAnimation(opacity);
-  }, [opacity]);
+  }, [isVisible, opacity]);
 
   return (
     <Animated.View

@@ -4,19 +4,21 @@ import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { roundedRingingMsAtom, wakeStateAtom } from "../../../atoms/wake";
-import { CenteredColumn, Column } from "../../../components/layout";
+import { AppText } from "../../../components/AppText";
+import { CenteredColumn } from "../../../components/layout";
 import { SafeAreaFrame } from "../../../components/SafeAreaFrame";
-import { ScrollContent } from "../../../components/ScrollContent";
+import { ScenePanel } from "../../../components/sceneSurfaces";
 import { getNumberPadWaitMs } from "../../../core/wake/sessionRules";
 import { useFormatter } from "../../../hooks/useFormatter";
 import type { WakeSession } from "../../../models/WakeRecord";
+import { spacing } from "../../../theme/tokens";
 import { HangUpButton } from "../components/HangUpButton";
 import { FaucetArt } from "../components/proof/FaucetArt";
 import { SumPanel } from "../components/proof/SumPanel";
 import { TapPanel } from "../components/proof/TapPanel";
 import { RingBackdrop } from "../components/RingBackdrop";
 import { RingClock } from "../components/RingClock";
-import { SceneText } from "../components/scenePanels";
+import { RingScrollView } from "../components/RingScrollView";
 
 const FAUCET_SIZE = 184;
 
@@ -29,6 +31,10 @@ const Header = styled(CenteredColumn)`
   flex-grow: 1;
 `;
 
+const HangUpArea = styled(CenteredColumn)`
+  padding-bottom: ${spacing.sm}px;
+`;
+
 /** A ring without a caller: the get-up proof, a quiet wake-up, or the classic tone with its sum. */
 export function ProofScreen({ session }: { session: WakeSession }): ReactNode {
   const { t } = useTranslation();
@@ -39,33 +45,33 @@ export function ProofScreen({ session }: { session: WakeSession }): ReactNode {
 
   return (
     <SafeAreaFrame background={<RingBackdrop backgroundId={session.options.backgroundId} />}>
-      <ScrollContent>
-        <Header $gap="xxl">
-          <RingClock session={session} />
-          {isWaterOnly && <FaucetArt size={FAUCET_SIZE} />}
-        </Header>
-        <Column $gap="sm">
-          {hasTapDetector && (
-            <TapPanel
-              requiresWater={session.options.proofRequiresWater}
-              isOnlyMethod={isWaterOnly}
-            />
-          )}
-          {isWaterOnly ? (
-            <SceneText isCentered>
+      <RingScrollView
+        header={
+          <Header $gap="xxl">
+            <RingClock session={session} />
+            {isWaterOnly && <FaucetArt size={FAUCET_SIZE} />}
+          </Header>
+        }
+      >
+        {hasTapDetector && (
+          <TapPanel requiresWater={session.options.proofRequiresWater} isOnlyMethod={isWaterOnly} />
+        )}
+        {isWaterOnly ? (
+          <ScenePanel>
+            <AppText color="onScene" isCentered>
               {t("wakeProof.sumOffered", { duration: formatElapsed(numberPadWaitMs) })}
-            </SceneText>
-          ) : (
-            <SumPanel
-              session={session}
-              instruction={t(hasTapDetector ? "wakeProof.orSolve" : "system.sumPrompt")}
-            />
-          )}
-          <CenteredColumn>
-            <HangUpButton session={session} />
-          </CenteredColumn>
-        </Column>
-      </ScrollContent>
+            </AppText>
+          </ScenePanel>
+        ) : (
+          <SumPanel
+            session={session}
+            instruction={t(hasTapDetector ? "wakeProof.orSolve" : "system.sumPrompt")}
+          />
+        )}
+        <HangUpArea>
+          <HangUpButton session={session} />
+        </HangUpArea>
+      </RingScrollView>
     </SafeAreaFrame>
   );
 }

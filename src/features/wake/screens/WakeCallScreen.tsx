@@ -1,14 +1,14 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 
 import { callStateAtom } from "../../../atoms/wake";
 import { AppButton } from "../../../components/AppButton";
+import { Fill } from "../../../components/layout";
 import { SafeAreaFrame } from "../../../components/SafeAreaFrame";
 import type { SessionResult } from "../../../core/wake/WakeState";
 import type { CallTest, WakeSession } from "../../../models/WakeRecord";
-import { spacing } from "../../../theme/tokens";
 import { CallControls } from "../components/call/CallControls";
 import { CallerIdentity } from "../components/call/CallerIdentity";
 import { OutcomePanel } from "../components/call/OutcomePanel";
@@ -17,17 +17,11 @@ import { Transcript } from "../components/call/Transcript";
 import { RingBackdrop } from "../components/RingBackdrop";
 import { RingClock } from "../components/RingClock";
 import { RingLabels } from "../components/RingLabels";
+import { RingScrollView } from "../components/RingScrollView";
 import { useWakeDispatch } from "../hooks/useWakeDispatch";
 
 /** Below this height, at the default font scale, the prompt would not fit under the full sign. */
-const MIN_FULL_LAYOUT_HEIGHT = 500;
-
-const CONTENT_STYLE = {
-  flexGrow: 1,
-  gap: spacing.md,
-  paddingHorizontal: spacing.lg,
-  paddingTop: spacing.sm,
-};
+const MIN_FULL_LAYOUT_HEIGHT = 430;
 
 interface WakeCallScreenProps {
   session: WakeSession;
@@ -41,15 +35,8 @@ export function WakeCallScreen({ session, test, result }: WakeCallScreenProps): 
   const { fontScale } = useWindowDimensions();
   const dispatch = useWakeDispatch();
   const call = useAtomValue(callStateAtom);
-  const scrollRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const isCompact = viewportHeight < MIN_FULL_LAYOUT_HEIGHT * fontScale;
-
-  // A long caption may push the clock and the sign out of view, but never the prompt.
-  function revealLatestText(): void {
-    if (isCompact) scrollRef.current?.scrollTo({ y: 0 });
-    else scrollRef.current?.scrollToEnd();
-  }
 
   const footer = result ? (
     <AppButton
@@ -66,19 +53,25 @@ export function WakeCallScreen({ session, test, result }: WakeCallScreenProps): 
       background={<RingBackdrop backgroundId={session.options.backgroundId} />}
       footer={footer}
     >
-      <ScrollView
-        ref={scrollRef}
-        contentContainerStyle={CONTENT_STYLE}
-        keyboardShouldPersistTaps="handled"
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onContentSizeChange={revealLatestText}
+      <Fill
+        onLayout={({ nativeEvent }: LayoutChangeEvent) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
       >
-        {!isCompact && <RingClock session={session} />}
-        {call && <CallerIdentity callerId={test.callerId} call={call} isCompact={isCompact} />}
-        {result ? <OutcomePanel result={result} /> : <TestPromptPanel test={test} />}
-        {call && <Transcript call={call} />}
-        {isCompact && <RingLabels session={session} />}
-      </ScrollView>
+        <RingScrollView
+          header={
+            <>
+              {isCompact ? <RingLabels session={session} /> : <RingClock session={session} />}
+              {call && (
+                <CallerIdentity callerId={test.callerId} call={call} isCompact={isCompact} />
+              )}
+            </>
+          }
+        >
+          {result ? <OutcomePanel result={result} /> : <TestPromptPanel test={test} />}
+          {call && <Transcript call={call} />}
+        </RingScrollView>
+      </Fill>
     </SafeAreaFrame>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Column } from "../../../../components/layout";
 import { MonthSelector } from "../../../../components/MonthSelector";
 import { Section } from "../../../../components/Section";
+import { joinDetails } from "../../../../core/i18n/joinDetails";
 import { countStars } from "../../../../core/progress/morningMetrics";
 import type { HistoryPage } from "../../services/loadHistoryPage";
 import { WakeTimeChart } from "./WakeTimeChart";
@@ -29,7 +30,7 @@ export function MonthSummary({ page, onSelectMonth }: MonthSummaryProps): ReactN
         month={month}
         previousMonth={previousMonth}
         nextMonth={nextMonth}
-        description={totals.join(" · ")}
+        description={joinDetails(totals)}
         onSelect={onSelectMonth}
       />
       {mornings.some(({ gaveUp }) => !gaveUp) && (

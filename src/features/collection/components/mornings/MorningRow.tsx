@@ -6,7 +6,7 @@ import { AppIcon } from "../../../../components/AppIcon";
 import { CallerSign } from "../../../../components/art/CallerSign";
 import { Star } from "../../../../components/art/Star";
 import { Row } from "../../../../components/layout";
-import { ListRow } from "../../../../components/ListRow";
+import { ListRowContent } from "../../../../components/ListRow";
 import { countStars, getTimeToWakeMs } from "../../../../core/progress/morningMetrics";
 import { SECOND_MS } from "../../../../core/time/units";
 import { useFormatter } from "../../../../hooks/useFormatter";
@@ -39,7 +39,7 @@ export function MorningRow({ morning }: { morning: Morning }): ReactNode {
 
   return (
     <View accessible role="group" aria-label={[title, description, starsText].join(", ")}>
-      <ListRow
+      <ListRowContent
         leading={<MorningAvatar callerId={morning.callerId} />}
         title={title}
         description={description}

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
 import { AppText } from "../../../../components/AppText";
-import { Column, Row } from "../../../../components/layout";
+import { Column, Row, SplitRow } from "../../../../components/layout";
 import { getAverageTimeToWakeMs, getTimeToWakeMs } from "../../../../core/progress/morningMetrics";
 import { SECOND_MS } from "../../../../core/time/units";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import type { Morning } from "../../../../models/Morning";
 import { QUICK_STAR_LIMIT_MS } from "../../../../models/stars";
 import { radius, spacing } from "../../../../theme/tokens";
-import { SplitRow } from "../layout";
 
 /** Up to this many bars, each has its own label. */
 export const LABELED_BAR_COUNT = 7;

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { AppText } from "../../../../components/AppText";
 import { Fill, Row } from "../../../../components/layout";
+import { ScenePanel } from "../../../../components/sceneSurfaces";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useEquippedTitle } from "../../hooks/useEquipment";
 import { FramedClock } from "../FramedClock";
-import { ScenePanel } from "../layout";
 import { LevelMeter } from "../LevelMeter";
 import { LEVEL_FILL_DELAY_MS, LEVEL_FILL_DURATION_MS } from "./timeline";
 

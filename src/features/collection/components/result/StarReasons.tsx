@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { timeZoneAtom } from "../../../../atoms/system";
 import { AppIcon, type IconName } from "../../../../components/AppIcon";
 import { AppText, type ColorName } from "../../../../components/AppText";
-import { Fill, Row } from "../../../../components/layout";
+import { Fill, Row, SplitRow } from "../../../../components/layout";
+import { ScenePanel } from "../../../../components/sceneSurfaces";
 import { XP_PER_STAR } from "../../../../core/progress/levels";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { STAR_IDS, type StarId } from "../../../../models/stars";
@@ -15,7 +16,6 @@ import {
   type MorningOutcome,
   type StarStatus,
 } from "../../services/explainStar";
-import { ScenePanel, SplitRow } from "../layout";
 import { Entrance } from "./Entrance";
 import { getStarDelayMs } from "./timeline";
 

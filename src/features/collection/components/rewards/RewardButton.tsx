@@ -24,8 +24,8 @@ export function RewardButton({ reward, children }: RewardButtonProps): ReactNode
   const label = [
     getItemName(t, reward.id),
     t(`rewards.types.${reward.type}`),
-    t("collection.level", { level: reward.level }),
     ...useRewardTags(reward).map((tag) => t(`rewards.${tag}`)),
+    t("collection.level", { level: reward.level }),
   ].join(", ");
 
   return (

@@ -11,6 +11,7 @@ import { AnimatedBackground } from "../../../../components/art/AnimatedBackgroun
 import { TEAL } from "../../../../components/art/drawing/palette";
 import { Piece } from "../../../../components/art/Piece";
 import { Scene } from "../../../../components/art/Scene";
+import { SplitRow } from "../../../../components/layout";
 import { Notice } from "../../../../components/Notice";
 import { Sheet, SheetContent } from "../../../../components/Sheet";
 import { countStarsToLevel } from "../../../../core/progress/levels";
@@ -20,7 +21,6 @@ import type { Reward } from "../../../../models/Reward";
 import { radius } from "../../../../theme/tokens";
 import { useRewardAccess } from "../../hooks/useRewardAccess";
 import { describeLock, getItemName } from "../../services/rewardTexts";
-import { SplitRow } from "../layout";
 import { LevelCard } from "../LevelCard";
 import { EquipButton } from "./EquipButton";
 import { RewardTags } from "./RewardTags";

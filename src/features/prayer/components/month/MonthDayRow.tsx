@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import type { ViewProps } from "react-native";
 import styled from "styled-components/native";
 
-import { AppText, type ColorName } from "../../../../components/AppText";
+import { AppText, type ColorName, TabularText } from "../../../../components/AppText";
 import type { MonthTableRow } from "../../../../core/prayer/computeMonthTable";
 import { getWeekday, parseLocalDate } from "../../../../core/time/localDate";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { PRAYER_TIME_NAMES, type PrayerTimeName } from "../../../../models/PrayerConfig";
 import { ESTIMATE_MARK, formatHijriDate } from "../../services/prayerTexts";
-import { TabularText } from "../PrayerTimeText";
 import { DateCell, HijriDayCell, TableRow, TimeCell } from "./tableCells";
 
 const FRIDAY = 5;

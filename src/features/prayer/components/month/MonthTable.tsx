@@ -28,7 +28,7 @@ export function MonthTable({ rows, today }: { rows: MonthTableRow[]; today: stri
     >
       <Fill>
         <MonthTableHeader />
-        <ScrollView ref={listRef} role="list">
+        <ScrollView ref={listRef} role="list" tabIndex={0}>
           {rows.map((row) => (
             <MonthDayRow
               key={row.date}

@@ -1,24 +1,23 @@
-import Slider from "@react-native-community/slider";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useTheme } from "styled-components/native";
 
 import { AppButton } from "../../../../components/AppButton";
+import { AppSlider } from "../../../../components/AppSlider";
 import { AppText } from "../../../../components/AppText";
 import { IconAction } from "../../../../components/IconAction";
 import { CenteredColumn, Row } from "../../../../components/layout";
+import { LiveText } from "../../../../components/LiveText";
 import { Sheet, SheetContent } from "../../../../components/Sheet";
+import { joinDetails } from "../../../../core/i18n/joinDetails";
 import { findNextTime } from "../../../../core/prayer/upcomingTimes";
 import { MINUTE_MS } from "../../../../core/time/units";
 import { toLocalTime } from "../../../../core/time/zonedTime";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { MIN_SUHOOR_OFFSET_MIN, type PrayerConfig } from "../../../../models/PrayerConfig";
-import { touchTarget } from "../../../../theme/tokens";
 import { useLocationClock } from "../../hooks/useLocationClock";
 import { describeSuhoorOffset } from "../../services/prayerTexts";
 
 const MAX_LEAD_MIN = -MIN_SUHOOR_OFFSET_MIN;
-const SLIDER_STYLE = { flex: 1, height: touchTarget.standard };
 
 interface SuhoorOffsetSheetProps {
   config: PrayerConfig;
@@ -29,7 +28,6 @@ interface SuhoorOffsetSheetProps {
 /** Edits a draft, because each saved value replans every Fajr alarm. */
 export function SuhoorOffsetSheet({ config, onSave, onClose }: SuhoorOffsetSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatTime } = useFormatter();
   const { nowMs } = useLocationClock(config);
   const [leadMin, setLeadMin] = useState(Math.abs(config.suhoorOffsetMin));
@@ -40,11 +38,14 @@ export function SuhoorOffsetSheet({ config, onSave, onClose }: SuhoorOffsetSheet
     <Sheet title={title} onClose={onClose}>
       <SheetContent>
         <CenteredColumn>
-          <AppText aria-live="polite" variant="headlineSmall" isCentered>
+          <LiveText variant="headlineSmall" isCentered>
             {describeSuhoorOffset(t, -leadMin)}
-          </AppText>
+          </LiveText>
           <AppText color="onSurfaceVariant" isCentered>
-            {`${t("alarms.fajrLabel")} · ${formatTime(toLocalTime(ringMs, config.location.timeZone))}`}
+            {joinDetails([
+              t("alarms.fajrLabel"),
+              formatTime(toLocalTime(ringMs, config.location.timeZone)),
+            ])}
           </AppText>
         </CenteredColumn>
         <Row $gap="md">
@@ -55,15 +56,11 @@ export function SuhoorOffsetSheet({ config, onSave, onClose }: SuhoorOffsetSheet
             disabled={leadMin === 0}
             onPress={() => setLeadMin(leadMin - 1)}
           />
-          <Slider
-            accessibilityLabel={t("time.minute")}
-            style={SLIDER_STYLE}
+          <AppSlider
+            label={t("time.minute")}
             minimumValue={0}
             maximumValue={MAX_LEAD_MIN}
             step={1}
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.outline}
-            thumbTintColor={colors.primary}
             value={leadMin}
             onValueChange={(value) => setLeadMin(Math.round(value))}
           />

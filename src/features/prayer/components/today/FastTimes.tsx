@@ -43,7 +43,7 @@ export function FastTimes({ config, nowMs, today }: TodayProps): ReactNode {
       <SectionHeader title={t("hijri.months.ramadan")} detail={formatRelativeDate(date, today)} />
       <TileRow>
         {FAST_BOUNDARIES.map(({ name, labelKey }) => (
-          <Tile key={name} accessible role="summary">
+          <Tile key={name} accessible role="group">
             <AppText variant="labelLarge" color="onPrimaryContainer">
               {t(labelKey)}
             </AppText>

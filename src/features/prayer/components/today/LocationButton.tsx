@@ -5,6 +5,7 @@ import styled from "styled-components/native";
 
 import { AppIcon } from "../../../../components/AppIcon";
 import { AppText } from "../../../../components/AppText";
+import { SceneChip } from "../../../../components/sceneSurfaces";
 import { Touchable } from "../../../../components/Touchable";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import type { PrayerLocation } from "../../../../models/PrayerConfig";
@@ -12,16 +13,10 @@ import { spacing, touchTarget } from "../../../../theme/tokens";
 import { getLocationName } from "../../services/prayerTexts";
 
 const Target = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.xs}px;
-  max-width: 44%;
+  justify-content: center;
+  max-width: 100%;
   min-height: ${touchTarget.standard}px;
-  padding: 0 ${spacing.sm}px;
-`;
-
-const Name = styled(AppText)`
-  flex-shrink: 1;
+  padding: ${spacing.sm}px 0;
 `;
 
 export function LocationButton({ location }: { location: PrayerLocation }): ReactNode {
@@ -34,10 +29,12 @@ export function LocationButton({ location }: { location: PrayerLocation }): Reac
       aria-label={`${t("prayerLocation.title")}, ${name}`}
       onPress={() => navigation.navigate("PrayerLocation")}
     >
-      <AppIcon name="map-marker-outline" size={20} color="primary" />
-      <Name variant="labelLarge" color="primary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {name}
-      </Name>
+      <SceneChip>
+        <AppIcon name="map-marker-outline" size={18} color="onScene" />
+        <AppText variant="labelLarge" color="onScene" maxFontSizeMultiplier={1.5}>
+          {name}
+        </AppText>
+      </SceneChip>
     </Target>
   );
 }

@@ -4,25 +4,26 @@ import styled from "styled-components/native";
 
 import { AppText } from "../../../../components/AppText";
 import { Scene } from "../../../../components/art/Scene";
-import { Card, Column, Row } from "../../../../components/layout";
+import { Column, SplitRow } from "../../../../components/layout";
+import { SceneCard } from "../../../../components/sceneSurfaces";
 import { findNextPrayer } from "../../../../core/prayer/upcomingTimes";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { spacing } from "../../../../theme/tokens";
 import { PrayerTimeText } from "../PrayerTimeText";
+import { LocationButton } from "./LocationButton";
 import type { TodayProps } from "./TodayProps";
 
-const SceneCard = styled(Card)`
+const Container = styled(SceneCard)`
   padding: 0;
-  overflow: hidden;
 `;
 
 const Illustration = styled.View`
   aspect-ratio: 2.15;
+  align-items: flex-start;
+  padding: 0 ${spacing.sm}px;
 `;
 
-const Countdown = styled(Row)`
-  flex-wrap: wrap;
-  justify-content: space-between;
+const Countdown = styled(SplitRow)`
   padding: ${spacing.sm}px ${spacing.lg}px ${spacing.md}px;
 `;
 
@@ -32,9 +33,10 @@ export function NextPrayerCard({ config, nowMs }: TodayProps): ReactNode {
   const { name, epochMs, isEstimate } = findNextPrayer(config, nowMs);
 
   return (
-    <SceneCard>
+    <Container>
       <Illustration>
         <Scene sceneId="dawnMosque" />
+        <LocationButton location={config.location} />
       </Illustration>
       <Countdown accessible role="timer">
         <Column>
@@ -51,6 +53,6 @@ export function NextPrayerCard({ config, nowMs }: TodayProps): ReactNode {
           isEstimate={isEstimate}
         />
       </Countdown>
-    </SceneCard>
+    </Container>
   );
 }

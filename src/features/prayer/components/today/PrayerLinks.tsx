@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../../components/ListRow";
 import { Section } from "../../../../components/Section";
+import { joinDetails } from "../../../../core/i18n/joinDetails";
 import { PRAYER_METHODS } from "../../../../core/prayer/prayerMethods";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { usePrayerLog } from "../../hooks/usePrayerLog";
@@ -27,7 +28,7 @@ export function PrayerLinks({ config, today }: TodayProps): ReactNode {
       <ListRow
         icon="checkbox-marked-circle-outline"
         title={t("prayerTracker.title")}
-        description={`${t("time.today")} · ${describeDoneCount(t, donePrayers)}`}
+        description={joinDetails([t("time.today"), describeDoneCount(t, donePrayers)])}
         onPress={() => navigation.navigate("PrayerTracker")}
       />
       <ListRow

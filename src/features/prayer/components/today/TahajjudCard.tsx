@@ -29,7 +29,7 @@ export function TahajjudCard({ config, nowMs }: TodayProps): ReactNode {
   const timeProps = { timeZone: config.location.timeZone, isEstimate };
 
   return (
-    <Column $gap="sm" accessible role="summary">
+    <Column $gap="sm" accessible role="group">
       <SectionHeader title={t("prayer.tahajjud")} detail={t("prayer.lastThird")} />
       <RangeCard>
         <IconSlot>

@@ -5,13 +5,14 @@ import styled from "styled-components/native";
 import { AppIcon } from "../../../../components/AppIcon";
 import { AppText } from "../../../../components/AppText";
 import { Fill, Row } from "../../../../components/layout";
+import { MAX_TIME_FONT_SCALE } from "../../../../components/TimeText";
 import { Touchable } from "../../../../components/Touchable";
 import { computePrayerDay } from "../../../../core/prayer/computePrayerDay";
 import type { PrayerConfig, PrayerName, PrayerTimeName } from "../../../../models/PrayerConfig";
 import { radius, spacing, touchTarget } from "../../../../theme/tokens";
 import { usePrayerLog } from "../../hooks/usePrayerLog";
 import { PRAYER_ICONS } from "../prayerIcons";
-import { MAX_TIME_FONT_SCALE, PrayerTimeText } from "../PrayerTimeText";
+import { PrayerTimeText } from "../PrayerTimeText";
 
 interface TimetableRowProps {
   config: PrayerConfig;

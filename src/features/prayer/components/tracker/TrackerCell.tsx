@@ -6,7 +6,7 @@ import { AppText } from "../../../../components/AppText";
 import { Touchable } from "../../../../components/Touchable";
 import { parseLocalDate } from "../../../../core/time/localDate";
 import { useFormatter } from "../../../../hooks/useFormatter";
-import { radius, spacing } from "../../../../theme/tokens";
+import { radius, spacing, touchTarget } from "../../../../theme/tokens";
 import { usePrayerLog } from "../../hooks/usePrayerLog";
 import { describeDoneCount } from "../../services/prayerTexts";
 import { SegmentRing } from "./SegmentRing";
@@ -20,11 +20,15 @@ interface TrackerCellProps {
   onSelect: (date: string) => void;
 }
 
-const Target = styled(Touchable)<{ $isSelected: boolean }>`
+const Target = styled(Touchable)`
   align-items: center;
-  min-height: 66px;
-  gap: 2px;
-  padding: ${spacing.sm}px 0 ${spacing.xs}px;
+  justify-content: center;
+  height: ${touchTarget.standard}px;
+`;
+
+const Cell = styled.View<{ $isSelected: boolean }>`
+  min-height: 70px;
+  padding-bottom: ${spacing.xs}px;
   border-radius: ${radius.md}px;
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primaryContainer : theme.colors.card)};
 `;
@@ -41,20 +45,24 @@ export const TrackerCell = memo(function TrackerCell({
   const countText = describeDoneCount(t, donePrayers);
 
   return (
-    <Target
-      aria-label={`${isToday ? t("time.today") : formatDate(date, "full")}, ${countText}`}
-      aria-selected={isSelected}
-      $isSelected={isSelected}
-      onPress={() => onSelect(date)}
-    >
-      <SegmentRing donePrayers={donePrayers}>
-        <AppText variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {localizeDigits(parseLocalDate(date).day)}
-        </AppText>
-      </SegmentRing>
+    <Cell $isSelected={isSelected}>
+      <Target
+        aria-label={[isToday && t("time.today"), formatDate(date, "full"), countText]
+          .filter(Boolean)
+          .join(", ")}
+        accessibilityState={{ selected: isSelected }}
+        onPress={() => onSelect(date)}
+      >
+        <SegmentRing donePrayers={donePrayers}>
+          <AppText variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {localizeDigits(parseLocalDate(date).day)}
+          </AppText>
+        </SegmentRing>
+      </Target>
       {/* An empty day may only be unrecorded, so it shows no zero. */}
       {donePrayers.length > 0 && (
         <AppText
+          aria-hidden
           variant="labelSmall"
           color="onSurfaceVariant"
           isCentered
@@ -63,6 +71,6 @@ export const TrackerCell = memo(function TrackerCell({
           {countText}
         </AppText>
       )}
-    </Target>
+    </Cell>
   );
 });

@@ -27,15 +27,17 @@ const Period = styled(ThinText)`
   flex-shrink: 1;
 `;
 
-const BaselineRow = styled(Row)`
+const BaselineRow = styled(Row)<{ $isPeriodFirst: boolean }>`
+  flex-direction: ${({ $isPeriodFirst }) => ($isPeriodFirst ? "row-reverse" : "row")};
   align-items: baseline;
 `;
 
 export function BedsideDigits({ time, fontSize }: BedsideDigitsProps): ReactNode {
-  const { digits, period } = useFormatter().formatTimeParts(time);
+  const { formatTime, formatTimeParts } = useFormatter();
+  const { digits, period } = formatTimeParts(time);
 
   return (
-    <BaselineRow $gap="sm">
+    <BaselineRow $gap="sm" $isPeriodFirst={!formatTime(time).startsWith(digits)}>
       <ThinText allowFontScaling={false} $fontSize={fontSize}>
         {digits}
       </ThinText>

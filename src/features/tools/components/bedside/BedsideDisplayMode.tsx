@@ -1,24 +1,20 @@
 import { type ReactNode, useEffect } from "react";
 import { StatusBar } from "react-native";
 
-import { isDarkScreenOpenAtom } from "../../../../atoms/display";
+import { useDarkSystemBars } from "../../../../hooks/useDarkSystemBars";
 import { useKeepAwake } from "../../../../hooks/useKeepAwake";
 import { useServices } from "../../../../hooks/useServices";
 
 /** While mounted, keeps the screen on, allows landscape and hides the status bar. */
 export function BedsideDisplayMode(): ReactNode {
-  const { display, store } = useServices();
+  const { display } = useServices();
   useKeepAwake();
+  useDarkSystemBars();
 
   useEffect(() => {
-    function setModeEnabled(isEnabled: boolean): void {
-      display.setLandscapeAllowed(isEnabled);
-      store.set(isDarkScreenOpenAtom, isEnabled);
-    }
-
-    setModeEnabled(true);
-    return () => setModeEnabled(false);
-  }, [display, store]);
+    display.setLandscapeAllowed(true);
+    return () => display.setLandscapeAllowed(false);
+  }, [display]);
 
   return <StatusBar hidden />;
 }

@@ -35,7 +35,7 @@ export const BedsideFace = memo(function BedsideFace(): ReactNode {
   return (
     <Face style={{ transform: [{ translateX: x }, { translateY: y }] }}>
       <BedsideDigits time={toLocalTime(window.nowMs, window.timeZone)} fontSize={fontSize} />
-      <AppText variant="bodyLarge" color="onScene" isCentered>
+      <AppText variant="bodyLarge" color="onScene" isCentered maxFontSizeMultiplier={1.5}>
         {formatDate(window.today, "full")}
       </AppText>
       <NextAlarmLine window={window} />

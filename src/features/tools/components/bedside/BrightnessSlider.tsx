@@ -1,17 +1,15 @@
-import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled, { useTheme } from "styled-components/native";
+import styled from "styled-components/native";
 
 import { AppIcon } from "../../../../components/AppIcon";
+import { AppSlider } from "../../../../components/AppSlider";
 import { Row } from "../../../../components/layout";
-import { spacing, touchTarget } from "../../../../theme/tokens";
+import { spacing } from "../../../../theme/tokens";
 
-// The slider counts in percent, because a fractional step can overshoot its maximum.
 const MIN_PERCENT = 10;
 const MAX_PERCENT = 100;
 const STEP_PERCENT = 5;
-const SLIDER_STYLE = { flex: 1, height: touchTarget.standard };
 
 interface BrightnessSliderProps {
   /** From 0 to 1. */
@@ -28,21 +26,17 @@ const SliderRow = styled(Row)`
 
 export function BrightnessSlider({ value, onChange, onRelease }: BrightnessSliderProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   return (
     <SliderRow>
       <AppIcon name="weather-night" size={20} color="outline" />
-      <Slider
-        accessibilityLabel={t("bedsideClock.brightness")}
-        style={SLIDER_STYLE}
+      <AppSlider
+        label={t("bedsideClock.brightness")}
+        color="onSurfaceVariant"
         minimumValue={MIN_PERCENT}
         maximumValue={MAX_PERCENT}
         step={STEP_PERCENT}
-        minimumTrackTintColor={colors.onSurfaceVariant}
-        maximumTrackTintColor={colors.outlineVariant}
-        thumbTintColor={colors.onSurfaceVariant}
-        value={value * MAX_PERCENT}
+        value={Math.round(value * MAX_PERCENT)}
         onValueChange={(percent) => onChange(percent / MAX_PERCENT)}
         onSlidingComplete={(percent) => onRelease(percent / MAX_PERCENT)}
       />

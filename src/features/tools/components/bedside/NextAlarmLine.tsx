@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled from "styled-components/native";
 
 import { AppIcon } from "../../../../components/AppIcon";
 import { AppText } from "../../../../components/AppText";
@@ -10,10 +9,6 @@ import { toLocalDate, toLocalTime } from "../../../../core/time/zonedTime";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { useNextRingMs } from "../../../alarms";
 import { formatDueTime } from "../../services/toolTexts";
-
-const Description = styled(AppText)`
-  flex-shrink: 1;
-`;
 
 export function NextAlarmLine({ window }: { window: PlanningWindow }): ReactNode {
   const { t } = useTranslation();
@@ -30,9 +25,14 @@ export function NextAlarmLine({ window }: { window: PlanningWindow }): ReactNode
   return (
     <Row $gap="sm">
       <AppIcon name={nextRingMs === null ? "alarm-off" : "alarm"} size={20} color="tertiary" />
-      <Description aria-label={`${t("alarms.next")}: ${text}`} variant="bodyLarge" color="tertiary">
+      <AppText
+        maxFontSizeMultiplier={1.5}
+        aria-label={`${t("alarms.next")}: ${text}`}
+        variant="bodyLarge"
+        color="tertiary"
+      >
         {text}
-      </Description>
+      </AppText>
     </Row>
   );
 }

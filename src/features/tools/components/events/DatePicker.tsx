@@ -2,20 +2,16 @@ import { type ReactNode, useState } from "react";
 import styled from "styled-components/native";
 
 import { AppText } from "../../../../components/AppText";
-import { Fill, Row } from "../../../../components/layout";
+import { CalendarGrid } from "../../../../components/CalendarGrid";
 import { MonthSelector } from "../../../../components/MonthSelector";
 import { Touchable } from "../../../../components/Touchable";
-import {
-  addMonths,
-  getMonthOfDate,
-  groupDatesByWeek,
-  listMonthDates,
-} from "../../../../core/time/calendarMonth";
+import { addMonths, getMonthOfDate, listMonthDates } from "../../../../core/time/calendarMonth";
 import { parseLocalDate } from "../../../../core/time/localDate";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { radius, spacing, touchTarget } from "../../../../theme/tokens";
 
-const MAX_WEEK_COUNT = 6;
+/** The weekdays and up to six weeks. */
+const MAX_ROW_COUNT = 7;
 
 /** Each date is YYYY-MM-DD. */
 export interface DatePickerProps {
@@ -31,7 +27,7 @@ const Container = styled.View`
 
 // A constant height keeps the month buttons under the finger while the user pages through months.
 const Grid = styled.View`
-  height: ${MAX_WEEK_COUNT * touchTarget.standard}px;
+  min-height: ${MAX_ROW_COUNT * touchTarget.standard}px;
 `;
 
 const DayButton = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean }>`
@@ -45,7 +41,7 @@ const DayButton = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean }>
 
 /** A month calendar that offers `today` and every later date. */
 export function DatePicker({ value, today, onChange }: DatePickerProps): ReactNode {
-  const { formatDate, formatWeekday, localizeDigits, orderedWeekdays } = useFormatter();
+  const { formatDate, localizeDigits } = useFormatter();
   const [selectedMonth, selectMonth] = useState<string>();
   const month = selectedMonth ?? getMonthOfDate(value < today ? today : value);
 
@@ -81,23 +77,8 @@ export function DatePicker({ value, today, onChange }: DatePickerProps): ReactNo
         nextMonth={addMonths(month, 1)}
         onSelect={selectMonth}
       />
-      <Row aria-hidden>
-        {orderedWeekdays.map((weekday) => (
-          <Fill key={weekday}>
-            <AppText variant="labelMedium" color="onSurfaceVariant" isCentered>
-              {formatWeekday(weekday, "weekdayNarrow")}
-            </AppText>
-          </Fill>
-        ))}
-      </Row>
       <Grid role="radiogroup">
-        {groupDatesByWeek(listMonthDates(month), orderedWeekdays).map((dates, weekIndex) => (
-          <Row key={weekIndex}>
-            {dates.map((date, columnIndex) => (
-              <Fill key={columnIndex}>{date !== null && renderDay(date)}</Fill>
-            ))}
-          </Row>
-        ))}
+        <CalendarGrid dates={listMonthDates(month)} renderDay={renderDay} />
       </Grid>
     </Container>
   );

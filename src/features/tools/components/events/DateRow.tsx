@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "../../../../components/ListRow";
+import { PickerRow } from "../../../../components/PickerRow";
 import { Sheet } from "../../../../components/Sheet";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { DatePicker, type DatePickerProps } from "./DatePicker";
@@ -10,26 +10,18 @@ import { DatePicker, type DatePickerProps } from "./DatePicker";
 export function DateRow({ value, today, onChange }: DatePickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function selectDate(date: string): void {
-    setIsOpen(false);
-    onChange(date);
-  }
 
   return (
-    <>
-      <ListRow
-        icon="calendar-outline"
-        title={t("events.date")}
-        description={formatDate(value, "full")}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={t("events.date")} onClose={() => setIsOpen(false)}>
+    <PickerRow
+      icon="calendar-outline"
+      title={t("events.date")}
+      description={formatDate(value, "full")}
+      onChange={onChange}
+      renderPicker={(selectDate, closePicker) => (
+        <Sheet title={t("events.date")} onClose={closePicker}>
           <DatePicker value={value} today={today} onChange={selectDate} />
         </Sheet>
       )}
-    </>
+    />
   );
 }

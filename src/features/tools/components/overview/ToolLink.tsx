@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import styled from "styled-components/native";
 
 import { AppIcon } from "../../../../components/AppIcon";
-import { AppText } from "../../../../components/AppText";
+import { AppText, TabularText } from "../../../../components/AppText";
 import { Fill } from "../../../../components/layout";
 import { Touchable } from "../../../../components/Touchable";
+import { useIsTextLarge } from "../../../../hooks/useIsTextLarge";
 import { radius, spacing } from "../../../../theme/tokens";
-import { TabularText } from "../TabularText";
 
 export const TOOL_ART_SIZE = 68;
 
@@ -37,9 +37,11 @@ export function ToolStatus({ children }: { children: string }): ReactNode {
 }
 
 export function ToolLink({ art, title, status, description, onPress }: ToolLinkProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <Container onPress={onPress}>
-      {art}
+      {!isTextLarge && art}
       <Fill>
         <AppText variant="titleMedium">{title}</AppText>
         {status}

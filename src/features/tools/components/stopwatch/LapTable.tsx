@@ -3,17 +3,16 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import styled from "styled-components/native";
 
-import { AppText } from "../../../../components/AppText";
+import { AppText, TabularText } from "../../../../components/AppText";
 import { Card, Row } from "../../../../components/layout";
 import { type Lap, listLaps } from "../../../../core/tools/laps";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { spacing } from "../../../../theme/tokens";
 import { formatWithHundredths } from "../../services/toolTexts";
-import { TabularText } from "../TabularText";
 
 const RANK_COLORS = { fastest: "primary", slowest: "tertiary" } as const;
 /** Three columns of times fit a 360 dp screen up to this font scale. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 
 const Container = styled(Card)`
   flex: 1;
@@ -23,7 +22,8 @@ const Container = styled(Card)`
 `;
 
 const TableRow = styled(Row)`
-  padding: ${spacing.sm}px ${spacing.lg}px;
+  gap: ${spacing.xs}px;
+  padding: ${spacing.sm}px ${spacing.md}px;
 `;
 
 const NumberCell = styled(Row)`

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { TabularText } from "../../../../components/AppText";
 import { MINUTE_MS, SECOND_MS } from "../../../../core/time/units";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import type { Stopwatch } from "../../../../models/Stopwatch";
@@ -7,7 +8,6 @@ import { useElapsedMs } from "../../hooks/useElapsedMs";
 import { formatWithHundredths } from "../../services/toolTexts";
 import { FittedDigits } from "../FittedDigits";
 import { ProgressRing } from "../ProgressRing";
-import { TabularText } from "../TabularText";
 
 const DIAL_SIZE = 256;
 /** In steps of three hundredths, the last digit takes every value. */

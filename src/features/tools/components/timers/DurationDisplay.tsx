@@ -9,6 +9,7 @@ import {
   type DurationUnit,
   splitDurationEntry,
 } from "../../../../core/tools/durationEntry";
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { spacing } from "../../../../theme/tokens";
 
@@ -36,6 +37,7 @@ export function DurationDisplay({ entry }: { entry: string }): ReactNode {
   const label = DURATION_UNITS.map(
     (unit) => `${t(`timers.${unit}`)}: ${Number(digitsByUnit[unit])}`,
   ).join(", ");
+  useAnnouncement(entry === "" ? null : label);
 
   function renderUnit(unit: DurationUnit): ReactNode {
     const isEntered = DURATION_UNITS.indexOf(unit) >= firstEnteredIndex;
@@ -62,7 +64,7 @@ export function DurationDisplay({ entry }: { entry: string }): ReactNode {
   }
 
   return (
-    <UnitRow accessible role="timer" aria-live="polite" aria-label={label}>
+    <UnitRow accessible role="timer" aria-label={label}>
       {renderUnit("hours")}
       <Separator />
       {renderUnit("minutes")}

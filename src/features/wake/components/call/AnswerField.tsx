@@ -1,13 +1,13 @@
 import { MAX_UTTERANCE_LENGTH } from "@wakeline/common/challenge/limits";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import styled, { useTheme } from "styled-components/native";
+import styled from "styled-components/native";
 
+import { AppTextInput } from "../../../../components/AppTextInput";
 import { FieldError } from "../../../../components/FieldError";
 import { IconAction } from "../../../../components/IconAction";
 import { Column, Row } from "../../../../components/layout";
 import { radius, spacing, touchTarget } from "../../../../theme/tokens";
-import { typography } from "../../../../theme/typography";
 import { useWakeDispatch } from "../../hooks/useWakeDispatch";
 
 interface AnswerFieldProps {
@@ -16,22 +16,17 @@ interface AnswerFieldProps {
   onFocus: () => void;
 }
 
-const Input = styled.TextInput`
+const InputOutline = styled(Row)`
   flex: 1;
-  min-width: 0;
   min-height: ${touchTarget.ringing}px;
-  padding: ${spacing.sm}px ${spacing.xl}px;
+  padding: 0 ${spacing.xl}px;
   border: 1px solid ${({ theme }) => theme.colors.outline};
   border-radius: ${radius.xl}px;
   background-color: ${({ theme }) => theme.colors.scenePanel};
-  color: ${({ theme }) => theme.colors.onScene};
-  font-family: ${typography.bodyLarge.fontFamily};
-  font-size: ${typography.titleLarge.fontSize}px;
 `;
 
 export function AnswerField({ isNumeric, autoFocus, onFocus }: AnswerFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useWakeDispatch();
   const [draft, setDraft] = useState("");
   const text = draft.trim();
@@ -55,22 +50,22 @@ export function AnswerField({ isNumeric, autoFocus, onFocus }: AnswerFieldProps)
         message={isTooLong ? t("common.tooLong", { limit: MAX_UTTERANCE_LENGTH }) : undefined}
       />
       <Row $gap="sm">
-        <Input
-          aria-label={t("numberPad.answer")}
-          placeholder={t("numberPad.answer")}
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
-          value={draft}
-          onChangeText={editAnswer}
-          onSubmitEditing={sendAnswer}
-          autoFocus={autoFocus}
-          onFocus={onFocus}
-          autoComplete="off"
-          inputMode={isNumeric ? "numeric" : "text"}
-          enterKeyHint="send"
-          keyboardAppearance="dark"
-          submitBehavior="submit"
-        />
+        <InputOutline>
+          <AppTextInput
+            aria-label={t("numberPad.answer")}
+            placeholder={t("numberPad.answer")}
+            maxFontSizeMultiplier={1.5}
+            value={draft}
+            onChangeText={editAnswer}
+            onSubmitEditing={sendAnswer}
+            autoFocus={autoFocus}
+            onFocus={onFocus}
+            autoComplete="off"
+            inputMode={isNumeric ? "numeric" : "text"}
+            enterKeyHint="send"
+            submitBehavior="submit"
+          />
+        </InputOutline>
         <IconAction
           icon="arrow-up"
           label={t("wakeCall.send")}

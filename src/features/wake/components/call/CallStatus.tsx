@@ -5,10 +5,10 @@ import styled from "styled-components/native";
 
 import { roundedRingingMsAtom } from "../../../../atoms/wake";
 import { AppIcon } from "../../../../components/AppIcon";
+import { AppText, TabularText } from "../../../../components/AppText";
 import { Row } from "../../../../components/layout";
 import type { CallState } from "../../../../core/wake/WakeState";
 import { useFormatter } from "../../../../hooks/useFormatter";
-import { SceneText } from "../scenePanels";
 
 const STATUS_ICONS = {
   connecting: "phone-ring",
@@ -16,8 +16,8 @@ const STATUS_ICONS = {
   recorded: "voicemail",
 } as const;
 
-const ElapsedText = styled(SceneText)`
-  font-variant: tabular-nums;
+const ElapsedText = styled(TabularText)`
+  flex-shrink: 0;
 `;
 
 /** Says whether the call is live or recorded, and how long the alarm has rung. */
@@ -34,8 +34,12 @@ export function CallStatus({ call }: { call: CallState }): ReactNode {
         size={18}
         color={status === "live" ? "tertiary" : "onScene"}
       />
-      <SceneText>{t(`wakeCall.${status}`)}</SceneText>
-      <ElapsedText variant="labelLarge">{formatElapsed(ringingMs)}</ElapsedText>
+      <AppText color="onScene" maxFontSizeMultiplier={1.3}>
+        {t(`wakeCall.${status}`)}
+      </AppText>
+      <ElapsedText variant="labelLarge" color="onScene" maxFontSizeMultiplier={1.3}>
+        {formatElapsed(ringingMs)}
+      </ElapsedText>
     </Row>
   );
 }

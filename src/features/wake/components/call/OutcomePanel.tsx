@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "../../../../components/AppText";
+import { ScenePanel } from "../../../../components/sceneSurfaces";
 import type { SessionResult } from "../../../../core/wake/WakeState";
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { useEquippedTitle } from "../../../collection";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { ScenePanel, SceneText } from "../scenePanels";
 
 export function OutcomePanel({ result }: { result: SessionResult }): ReactNode {
   const { t } = useTranslation();
@@ -17,10 +17,14 @@ export function OutcomePanel({ result }: { result: SessionResult }): ReactNode {
 
   return (
     <ScenePanel>
-      <SceneText role="heading" variant="headlineLarge" isCentered maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="headlineLarge" color="onScene" isCentered>
         {heading}
-      </SceneText>
-      {isPractice && <SceneText isCentered>{t("wakeCall.practiceResult")}</SceneText>}
+      </AppText>
+      {isPractice && (
+        <AppText color="onScene" isCentered>
+          {t("wakeCall.practiceResult")}
+        </AppText>
+      )}
       {!isPractice && outcome === "passed" && equippedTitle !== null && (
         <AppText variant="titleMedium" color="primary" isCentered>
           {equippedTitle}

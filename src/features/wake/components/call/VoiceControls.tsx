@@ -36,9 +36,8 @@ export function VoiceControls(props: VoiceControlsProps): ReactNode {
         <RoundControl
           icon={hangUp.waitText === null ? "phone-hangup" : "lock-outline"}
           label={hangUp.label}
-          detail={hangUp.waitText}
+          countdownText={hangUp.waitText}
           variant={hangUp.waitText === null ? "destructive" : "neutral"}
-          disabled={hangUp.waitText !== null}
           onPress={hangUp.onPress}
         />
       )}

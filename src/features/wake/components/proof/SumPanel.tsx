@@ -6,12 +6,13 @@ import styled from "styled-components/native";
 import { AppText } from "../../../../components/AppText";
 import { LeftToRight } from "../../../../components/layout";
 import { NumberPad } from "../../../../components/NumberPad";
+import { ScenePanel } from "../../../../components/sceneSurfaces";
+import { typesetSums } from "../../../../core/i18n/typesetSums";
+import { useAnnounce, useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import type { WakeSession } from "../../../../models/WakeRecord";
 import { spacing } from "../../../../theme/tokens";
-import { useAnnounce, useAnnouncement } from "../../hooks/useAnnouncement";
 import { useWakeDispatch } from "../../hooks/useWakeDispatch";
-import { ScenePanel, SceneText } from "../scenePanels";
 
 const MAX_ANSWER_LENGTH = 3;
 
@@ -34,7 +35,7 @@ export function SumPanel({ session, instruction }: SumPanelProps): ReactNode {
   const dispatch = useWakeDispatch();
   const announceText = useAnnounce();
   const [digits, setDigits] = useState("");
-  const expression = localizeDigits(formatExpression(session.sum));
+  const expression = typesetSums(localizeDigits(formatExpression(session.sum)));
   const message = session.hasFailedSum ? t("system.sumIncorrect") : instruction;
   useAnnouncement(`${message}\n${expression}`);
 
@@ -55,14 +56,13 @@ export function SumPanel({ session, instruction }: SumPanelProps): ReactNode {
         {message}
       </AppText>
       <Equation>
-        <SceneText role="heading" variant="displaySmall" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="displaySmall" color="onScene">
           {`${expression} =`}
-        </SceneText>
+        </AppText>
         <AppText
           aria-label={`${t("numberPad.answer")}: ${localizeDigits(digits)}`}
           variant="displaySmall"
           color="primary"
-          maxFontSizeMultiplier={1.3}
         >
           {localizeDigits(digits) || "?"}
         </AppText>

@@ -5,12 +5,13 @@ import styled from "styled-components/native";
 
 import { wakeStateAtom } from "../../../../atoms/wake";
 import { AppButton } from "../../../../components/AppButton";
+import { AppText } from "../../../../components/AppText";
+import { ScenePanel } from "../../../../components/sceneSurfaces";
 import { isCapturing } from "../../../../core/wake/WakeState";
+import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { typography } from "../../../../theme/typography";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useWakeDispatch } from "../../hooks/useWakeDispatch";
-import { ScenePanel, SceneText } from "../scenePanels";
-import { LevelMeter } from "./LevelMeter";
+import { MicrophoneMeter } from "./MicrophoneMeter";
 
 const ANY_SOUND_MESSAGE_KEYS = {
   idle: "wakeProof.hint",
@@ -51,12 +52,12 @@ export function TapPanel({ requiresWater, isOnlyMethod }: TapPanelProps): ReactN
   return (
     <ScenePanel $gap="sm">
       <MessageArea>
-        <SceneText variant="titleMedium" isCentered>
+        <AppText variant="titleMedium" color="onScene" isCentered>
           {message}
-        </SceneText>
+        </AppText>
       </MessageArea>
       {isCapturing(attempt) ? (
-        <LevelMeter />
+        <MicrophoneMeter />
       ) : (
         <AppButton
           size="ringing"

@@ -21,10 +21,10 @@ const Bar = styled.View<{ $height: number; $isLit: boolean }>`
   flex: 1;
   height: ${({ $height }) => $height}px;
   border-radius: ${radius.full}px;
-  background-color: ${({ theme, $isLit }) => theme.colors[$isLit ? "primary" : "surfaceDisabled"]};
+  background-color: ${({ theme, $isLit }) => theme.colors[$isLit ? "primary" : "onSurfaceDisabled"]};
 `;
 
-export function LevelMeter(): ReactNode {
+export function MicrophoneMeter(): ReactNode {
   const litBarCount = useAtomValue(litBarCountAtom);
 
   return (

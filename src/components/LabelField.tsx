@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { TextField } from "../../../components/TextField";
-import { MAX_LABEL_LENGTH } from "../../../models/primitives";
+import { MAX_LABEL_LENGTH } from "../models/primitives";
+import { TextField } from "./TextField";
 
 interface LabelFieldProps {
   value: string;
@@ -16,7 +16,6 @@ export function LabelField({ value, onChange }: LabelFieldProps): ReactNode {
       label={t("common.label")}
       value={value}
       lengthLimit={MAX_LABEL_LENGTH}
-      returnKeyType="done"
       onChangeText={onChange}
     />
   );
