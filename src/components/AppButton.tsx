@@ -32,6 +32,7 @@ const Container = styled(Touchable)<{ $color: ColorName | null; $minHeight: numb
   align-items: center;
   justify-content: center;
   gap: ${spacing.sm}px;
+  min-width: ${touchTarget.standard}px;
   min-height: ${({ $minHeight }) => $minHeight}px;
   padding: ${spacing.sm}px ${({ $color }) => ($color ? spacing.xl : spacing.md)}px;
   border-radius: ${radius.xl}px;

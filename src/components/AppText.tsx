@@ -17,13 +17,15 @@ const STYLE_PROP_NAMES = ["variant", "color", "isCentered"];
 function createFontCss(variant: TextVariant, locale: LocaleTypography): string {
   const { fontFamily, fontSize, fontWeight, lineHeight } = typography[variant];
   const isNumeric = variant.startsWith("display");
+  const sizeScale = variant.startsWith("headline") ? locale.headlineScale : 1;
+  const lineHeightScale = isNumeric ? 1 : sizeScale * locale.lineHeightScale;
 
   return `
     ${isNumeric || !locale.usesSystemFont ? `font-family: ${fontFamily};` : ""}
-    font-size: ${fontSize}px;
+    font-size: ${Math.round(fontSize * sizeScale)}px;
     font-variant: ${isNumeric ? "tabular-nums" : "proportional-nums"};
     font-weight: ${fontWeight};
-    line-height: ${isNumeric ? lineHeight : Math.round(lineHeight * locale.lineHeightScale)}px;
+    line-height: ${Math.round(lineHeight * lineHeightScale)}px;
   `;
 }
 

@@ -24,7 +24,7 @@ const Bar = styled(Row)`
 `;
 
 const Message = styled(AppText)`
-  flex: 1 1 60%;
+  flex: 1 1 200px;
   padding: ${spacing.md}px ${spacing.lg}px;
 `;
 

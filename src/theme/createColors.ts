@@ -38,6 +38,7 @@ export function createColors(definition: ThemeDefinition, scheme: ColorScheme): 
   const getAccent = createToneSelector(definition.accent);
   const getNeutral = createToneSelector(definition.neutral);
   const getError = createToneSelector(ERROR_FAMILY);
+  const getErrorContainer = createToneSelector({ ...ERROR_FAMILY, chroma: 32 });
   const card = getNeutral(100, 13);
   const onSurface = getNeutral(10, 92);
 
@@ -56,7 +57,7 @@ export function createColors(definition: ThemeDefinition, scheme: ColorScheme): 
     onTertiaryContainer: getAccent(12, 92),
     error: getError(40, 80),
     onError: getError(100, 20),
-    errorContainer: getError(92, 22),
+    errorContainer: getErrorContainer(92, 22),
     onErrorContainer: getError(12, 92),
     background: getNeutral(96, 6),
     onBackground: onSurface,

@@ -8,7 +8,7 @@ import { CabinetBody } from "./cabinet/CabinetBody";
 import { CABINET_HEIGHT, CABINET_WIDTH, PIECE_NICHES } from "./cabinet/cabinetLayout";
 import { MorningTokens } from "./cabinet/MorningTokens";
 import { CLOCK_DRAWINGS } from "./clocks/clockDrawings";
-import { Standing } from "./drawing/Standing";
+import { AnchoredArtboard } from "./drawing/AnchoredArtboard";
 import { PIECE_DRAWINGS } from "./pieces/pieceDrawings";
 
 const Container = styled.View`
@@ -33,17 +33,17 @@ export const Cabinet = memo(function Cabinet({
     <Container aria-hidden>
       <Svg width="100%" height="100%" viewBox={`0 0 ${CABINET_WIDTH} ${CABINET_HEIGHT}`}>
         <CabinetBody />
-        <Standing base={[180, 183]} scale={1.08}>
+        <AnchoredArtboard base={[180, 183]} scale={1.08}>
           {CLOCK_DRAWINGS[tier]}
-        </Standing>
+        </AnchoredArtboard>
         {PIECE_IDS.map((pieceId) => (
-          <Standing
+          <AnchoredArtboard
             key={pieceId}
             base={PIECE_NICHES[pieceId].base}
             scale={PIECE_NICHES[pieceId].pieceScale}
           >
             {pieceIds.includes(pieceId) ? PIECE_DRAWINGS[pieceId] : <BellJar />}
-          </Standing>
+          </AnchoredArtboard>
         ))}
         <MorningTokens morningCount={morningCount} />
       </Svg>

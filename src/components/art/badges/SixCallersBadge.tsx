@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
+import { AnchoredArtboard } from "../drawing/AnchoredArtboard";
 import { CENTER } from "../drawing/Artboard";
 import { getPolarPoint, getRegularPolygonPath } from "../drawing/geometry";
 import { AQUA, BLUE, CORAL, GOLD, GREEN, NAVY, PLUM, SILVER, TEAL } from "../drawing/palette";
-import { Standing } from "../drawing/Standing";
 import { Stroke } from "../drawing/Stroke";
 import { Telephone } from "../pieces/Telephone";
 import { Medal } from "./Medal";
@@ -27,9 +27,9 @@ export function SixCallersBadge(): ReactElement {
           <Stroke d="M-3-1.5v2M0-3v5M3-1.5v2" color={NAVY.deep} width={1.3} />
         </G>
       ))}
-      <Standing base={[60, 91]} scale={0.48}>
+      <AnchoredArtboard base={[60, 91]} scale={0.48}>
         <Telephone />
-      </Standing>
+      </AnchoredArtboard>
     </Medal>
   );
 }

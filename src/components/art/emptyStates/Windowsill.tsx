@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { Ellipse, Path, Rect } from "react-native-svg";
 
+import { AnchoredArtboard } from "../drawing/AnchoredArtboard";
 import { Clip } from "../drawing/Clip";
 import { GradientPath } from "../drawing/GradientPath";
 import { AQUA, CREAM, GOLD, NAVY, SKIES, TEAL, WOOD } from "../drawing/palette";
 import { getCloudPath, getCrescentPath } from "../drawing/silhouettes";
-import { Standing } from "../drawing/Standing";
 import { Stroke } from "../drawing/Stroke";
 import { StarField } from "../shapes/StarField";
 import { Sun } from "../shapes/Sun";
@@ -49,9 +49,9 @@ export function Windowsill({ sky, children }: WindowsillProps): ReactElement {
       <Path d="M13 107h94l-3 6H16z" fill={WOOD.shade} />
       <Rect x={7} y={101} width={106} height={7} rx={2.5} fill={WOOD.light} />
       <Ellipse cx={64} cy={103} rx={27} ry={1.8} fill={WOOD.shade} fillOpacity={0.6} />
-      <Standing base={[61, 103]} scale={0.68}>
+      <AnchoredArtboard base={[61, 103]} scale={0.68}>
         {children}
-      </Standing>
+      </AnchoredArtboard>
     </>
   );
 }

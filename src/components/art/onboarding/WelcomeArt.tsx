@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
 
+import { AnchoredArtboard } from "../drawing/AnchoredArtboard";
 import { getArcPath } from "../drawing/geometry";
 import { GradientPath } from "../drawing/GradientPath";
 import { AQUA, CORAL, CREAM, GOLD, TEAL, WOOD } from "../drawing/palette";
 import { getBirdPath, getCloudPath, getRaysPath } from "../drawing/silhouettes";
-import { Standing } from "../drawing/Standing";
 import { Stroke } from "../drawing/Stroke";
 import { Telephone } from "../pieces/Telephone";
 import { Sun } from "../shapes/Sun";
@@ -31,9 +31,9 @@ export function WelcomeArt(): ReactElement {
         <Rect y={94} width={120} height={7} fill={WOOD.base} />
         <Path d={getBirdPath([72, 17], 9) + getBirdPath([83, 22], 6)} fill={CREAM.light} />
       </Porthole>
-      <Standing base={[60, 97.5]} scale={0.7}>
+      <AnchoredArtboard base={[60, 97.5]} scale={0.7}>
         <Telephone />
-      </Standing>
+      </AnchoredArtboard>
       <Stroke
         d={[32, 38]
           .map(

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
 
+import { AnchoredArtboard } from "../drawing/AnchoredArtboard";
 import { GradientPath } from "../drawing/GradientPath";
 import { GOLD, SKIES, TEAL } from "../drawing/palette";
-import { Standing } from "../drawing/Standing";
 import { Stroke } from "../drawing/Stroke";
 import { Lantern } from "../pieces/Lantern";
 import { Glow } from "../shapes/Glow";
@@ -21,9 +21,9 @@ export function FajrCalmSign(): ReactElement {
       <Stroke d="M44 97h32M50 102h20M56 107h8" color={GOLD.base} width={2.2} />
       <Stroke d="M20 91h14M86 92h14M32 101h8M82 100h6" color={TEAL.light} width={1.4} />
       <Stroke d="M60 0v15" color={GOLD.shade} width={1.8} />
-      <Standing base={[60, 91]} scale={0.72}>
+      <AnchoredArtboard base={[60, 91]} scale={0.72}>
         <Lantern />
-      </Standing>
+      </AnchoredArtboard>
     </>
   );
 }

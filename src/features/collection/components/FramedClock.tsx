@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { clockTierAtom } from "../../../atoms/progress";
 import { TierClock } from "../../../components/art/TierClock";
 import { radius } from "../../../theme/tokens";
-import { ArtPlate } from "./ArtPlate";
+import { ArtTile } from "./ArtTile";
 import { EquippedFrame, type EquippedFrameProps } from "./EquippedFrame";
 
 const CLOCK_SIZE_RATIO = 0.76;
@@ -16,9 +16,9 @@ export function FramedClock(props: Omit<EquippedFrameProps, "children">): ReactN
   return (
     <EquippedFrame {...props}>
       {(innerSize) => (
-        <ArtPlate $size={innerSize} $radius={radius.full}>
+        <ArtTile $size={innerSize} $radius={radius.full}>
           <TierClock tier={tier} size={innerSize * CLOCK_SIZE_RATIO} />
-        </ArtPlate>
+        </ArtTile>
       )}
     </EquippedFrame>
   );

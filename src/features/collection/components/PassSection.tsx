@@ -17,7 +17,7 @@ import { RewardThumbnail } from "./rewards/RewardThumbnail";
 
 const SHOWN_REWARD_COUNT = 4;
 
-const Strip = styled(Row)`
+const RewardRow = styled(Row)`
   padding: ${spacing.md}px ${spacing.sm}px ${spacing.xs}px;
 `;
 
@@ -33,7 +33,7 @@ export function PassSection(): ReactNode {
 
   return (
     <Section title={t("collection.pass")}>
-      <Strip>
+      <RewardRow>
         {shownRewards.map((reward) => (
           <RewardButton key={reward.id} reward={reward}>
             <CenteredColumn $gap="sm">
@@ -42,7 +42,7 @@ export function PassSection(): ReactNode {
             </CenteredColumn>
           </RewardButton>
         ))}
-      </Strip>
+      </RewardRow>
       <ListRow
         title={t("collection.allRewards")}
         description={nextReward && t("collection.next", { name: getItemName(t, nextReward.id) })}

@@ -8,7 +8,7 @@ import { findLock } from "../../../core/progress/rewardAccess";
 import { radius } from "../../../theme/tokens";
 import { useRewardAccess } from "../hooks/useRewardAccess";
 import { describeLock, getItemName } from "../services/rewardTexts";
-import { ArtPlate } from "./ArtPlate";
+import { ArtTile } from "./ArtTile";
 import { ScenePicker, type SceneSelectionProps } from "./ScenePicker";
 
 /** The editor's background row. It belongs inside a `Section`. */
@@ -23,9 +23,9 @@ export function SceneRow({ value, onChange }: SceneSelectionProps): ReactNode {
       title={t("collection.background")}
       description={joinDetails([name, lock && describeLock(t, lock)])}
       trailing={
-        <ArtPlate $size={48} $radius={radius.md}>
+        <ArtTile $size={48} $radius={radius.md}>
           <Scene sceneId={value} />
-        </ArtPlate>
+        </ArtTile>
       }
       onChange={onChange}
       renderPicker={(selectScene, closePicker) => (

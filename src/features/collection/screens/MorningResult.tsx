@@ -17,8 +17,8 @@ import { spacing } from "../../../theme/tokens";
 import { CallBackdrop } from "../components/CallBackdrop";
 import { LevelPanel } from "../components/result/LevelPanel";
 import { ResultScrollView } from "../components/result/ResultScrollView";
-import { StarPlate } from "../components/result/StarPlate";
 import { StarReasons } from "../components/result/StarReasons";
+import { StarRow } from "../components/result/StarRow";
 import { UnlockCards } from "../components/result/UnlockCards";
 import type { MorningOutcome } from "../services/explainStar";
 import { changeProgress } from "../services/progressQueue";
@@ -60,7 +60,7 @@ export function MorningResult({ backgroundId, onDone, ...outcome }: MorningResul
           <AppText role="heading" variant="headlineLarge" color="onScene" isCentered>
             {title}
           </AppText>
-          <StarPlate stars={stars} />
+          <StarRow stars={stars} />
         </Header>
         {hasSaveFailed && <Notice severity="error" message={t("morningResult.notSaved")} />}
         <StarReasons outcome={outcome} />

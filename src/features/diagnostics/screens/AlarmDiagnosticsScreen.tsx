@@ -9,7 +9,7 @@ import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Section } from "../../../components/Section";
-import { MakerSteps } from "../components/MakerSteps";
+import { ManufacturerSteps } from "../components/ManufacturerSteps";
 import { TestAlarmButton } from "../components/TestAlarmButton";
 import { useReadiness } from "../hooks/useReadiness";
 import type { ReadinessCheck } from "../services/runReadinessChecks";
@@ -66,7 +66,7 @@ export function AlarmDiagnosticsScreen(): ReactNode {
               <CheckRow key={check.name} check={check} onFix={() => fixProblem(check)} />
             ))}
           </Section>
-          {checks.some(({ name }) => name === "battery") && <MakerSteps />}
+          {checks.some(({ name }) => name === "battery") && <ManufacturerSteps />}
         </ScrollContent>
       )}
     </Screen>

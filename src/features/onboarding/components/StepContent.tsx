@@ -1,6 +1,7 @@
 import { TRIAL_DAY_COUNT } from "@wakeline/common/protocol/limits";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import styled from "styled-components/native";
 
 import { AppText } from "../../../components/AppText";
@@ -8,6 +9,7 @@ import { OnboardingArt } from "../../../components/art/OnboardingArt";
 import { CenteredColumn } from "../../../components/layout";
 import { Section } from "../../../components/Section";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
+import { MIN_TALL_WINDOW_HEIGHT } from "../../../theme/tokens";
 import { InterfaceLanguageRow, NameField, PrivacySummary, ThemePicker } from "../../settings";
 import type { OnboardingStep } from "../services/onboardingSteps";
 
@@ -43,20 +45,21 @@ function Introduction({ art, title, message }: IntroductionProps): ReactNode {
 
 export function StepContent({ step }: { step: OnboardingStep }): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
 
   switch (step) {
     case "welcome":
       return (
         <>
           <Introduction
-            art={{ subject: step, size: 220 }}
+            art={{ subject: step, size: height < MIN_TALL_WINDOW_HEIGHT ? 120 : 200 }}
             title={t("onboarding.welcomeTitle")}
             message={t("onboarding.welcomeMessage", { days: TRIAL_DAY_COUNT })}
           />
-          <NameField />
           <Section>
             <InterfaceLanguageRow />
           </Section>
+          <NameField />
         </>
       );
     case "appearance":

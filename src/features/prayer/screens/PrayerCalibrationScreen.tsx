@@ -5,6 +5,7 @@ import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { EditorScreen } from "../../../components/EditorScreen";
 import { SectionTitle } from "../../../components/Section";
+import { isolateSignedNumbers } from "../../../core/i18n/isolateSignedNumbers";
 import { useFormatter } from "../../../hooks/useFormatter";
 import type { PrayerConfig } from "../../../models/PrayerConfig";
 import { PunctuatedNumberField } from "../components/PunctuatedNumberField";
@@ -32,7 +33,11 @@ export function PrayerCalibrationScreen({ config }: { config: PrayerConfig }): R
           label={t(`prayerNames.${name}`)}
           value={text}
           errorMessage={errorMessage}
-          suffix={offsetMin === 0 ? undefined : formatOffset(t, offsetMin, "minutes")}
+          suffix={
+            offsetMin === 0
+              ? undefined
+              : isolateSignedNumbers(formatOffset(t, offsetMin, "minutes"))
+          }
           onChangeText={(typedText) => form.changeText(name, typedText)}
         />
       ))}

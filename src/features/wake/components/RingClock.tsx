@@ -9,18 +9,17 @@ import { MINUTE_MS } from "../../../core/time/units";
 import { toLocalTime } from "../../../core/time/zonedTime";
 import { useNowMs } from "../../../hooks/useNowMs";
 import type { WakeSession } from "../../../models/WakeRecord";
+import { MIN_TALL_WINDOW_HEIGHT } from "../../../theme/tokens";
 import { RingLabels } from "./RingLabels";
 
-/** A shorter window needs the height for the prompt, and its status bar shows the time. */
-const MIN_WINDOW_HEIGHT = 720;
-
+/** A short window needs its height for the prompt, so only its status bar shows the time. */
 export function RingClock({ session }: { session: WakeSession }): ReactNode {
   const time = toLocalTime(useNowMs(MINUTE_MS), useAtomValue(timeZoneAtom));
   const { height, fontScale } = useWindowDimensions();
 
   return (
     <CenteredColumn>
-      {height >= MIN_WINDOW_HEIGHT * fontScale && <TimeText time={time} color="onScene" />}
+      {height >= MIN_TALL_WINDOW_HEIGHT * fontScale && <TimeText time={time} color="onScene" />}
       <RingLabels session={session} />
     </CenteredColumn>
   );

@@ -13,16 +13,16 @@ import { useFormatter } from "../../../../hooks/useFormatter";
 import type { Morning } from "../../../../models/Morning";
 import { STAR_IDS } from "../../../../models/stars";
 import { radius } from "../../../../theme/tokens";
-import { ArtPlate } from "../ArtPlate";
+import { ArtTile } from "../ArtTile";
 
 const AVATAR_SIZE = 40;
 
 function MorningAvatar({ callerId }: Pick<Morning, "callerId">): ReactNode {
   if (callerId !== null) return <CallerSign callerId={callerId} size={AVATAR_SIZE} />;
   return (
-    <ArtPlate $size={AVATAR_SIZE} $radius={radius.full}>
+    <ArtTile $size={AVATAR_SIZE} $radius={radius.full}>
       <AppIcon name="bell-ring-outline" size={20} color="onScene" />
-    </ArtPlate>
+    </ArtTile>
   );
 }
 

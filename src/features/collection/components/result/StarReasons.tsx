@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { timeZoneAtom } from "../../../../atoms/system";
 import { AppIcon, type IconName } from "../../../../components/AppIcon";
 import { AppText, type ColorName } from "../../../../components/AppText";
-import { Fill, Row, SplitRow } from "../../../../components/layout";
+import { Fill, LeftToRight, Row, SplitRow } from "../../../../components/layout";
 import { ScenePanel } from "../../../../components/sceneSurfaces";
 import { XP_PER_STAR } from "../../../../core/progress/levels";
 import { useFormatter } from "../../../../hooks/useFormatter";
@@ -16,7 +16,7 @@ import {
   type MorningOutcome,
   type StarStatus,
 } from "../../services/explainStar";
-import { Entrance } from "./Entrance";
+import { EntranceAnimation } from "./EntranceAnimation";
 import { getStarDelayMs } from "./timeline";
 
 const STATUS_ICONS: Record<StarStatus, { name: IconName; color: ColorName }> = {
@@ -47,9 +47,11 @@ function StarReason({ starId, outcome }: { starId: StarId; outcome: MorningOutco
             {name}
           </AppText>
           {status === "earned" && (
-            <AppText variant="labelLarge" color="onScene">
-              {t("morningResult.xpGain", { value: XP_PER_STAR })}
-            </AppText>
+            <LeftToRight>
+              <AppText variant="labelLarge" color="onScene">
+                {t("morningResult.xpGain", { value: XP_PER_STAR })}
+              </AppText>
+            </LeftToRight>
           )}
         </SplitRow>
         <AppText color="onScene">{reason}</AppText>
@@ -62,9 +64,9 @@ export function StarReasons({ outcome }: { outcome: MorningOutcome }): ReactNode
   return (
     <ScenePanel $gap="sm">
       {STAR_IDS.map((starId, index) => (
-        <Entrance key={starId} delayMs={getStarDelayMs(index)}>
+        <EntranceAnimation key={starId} delayMs={getStarDelayMs(index)}>
           <StarReason starId={starId} outcome={outcome} />
-        </Entrance>
+        </EntranceAnimation>
       ))}
     </ScenePanel>
   );

@@ -15,7 +15,7 @@ import { useRewardAccess } from "../../hooks/useRewardAccess";
 import { describeLock, getItemName } from "../../services/rewardTexts";
 import { EquipButton } from "../rewards/EquipButton";
 import { RewardThumbnail } from "../rewards/RewardThumbnail";
-import { Entrance } from "./Entrance";
+import { EntranceAnimation } from "./EntranceAnimation";
 import { UNLOCK_DELAY_MS } from "./timeline";
 
 const ART_SIZE = 64;
@@ -43,7 +43,7 @@ const Texts = styled.View`
 
 function UnlockCard({ art, heading, name, note, action }: UnlockCardProps): ReactNode {
   return (
-    <Entrance delayMs={UNLOCK_DELAY_MS}>
+    <EntranceAnimation delayMs={UNLOCK_DELAY_MS}>
       <WrappingPanel>
         {art}
         <Texts accessible>
@@ -61,7 +61,7 @@ function UnlockCard({ art, heading, name, note, action }: UnlockCardProps): Reac
         </Texts>
         {action}
       </WrappingPanel>
-    </Entrance>
+    </EntranceAnimation>
   );
 }
 

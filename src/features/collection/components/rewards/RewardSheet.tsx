@@ -30,7 +30,7 @@ interface RewardSheetProps {
   onClose: () => void;
 }
 
-const Stage = styled.View`
+const PreviewArea = styled.View`
   height: 280px;
   align-items: center;
   justify-content: center;
@@ -49,22 +49,22 @@ function RewardPreview({ reward }: { reward: Reward }): ReactNode {
       return <LevelCard previewFrameId={reward.id} />;
     case "piece":
       return (
-        <Stage>
+        <PreviewArea>
           <Piece pieceId={reward.id} size={220} />
-        </Stage>
+        </PreviewArea>
       );
     case "scene":
       return (
-        <Stage>
+        <PreviewArea>
           <Scene sceneId={reward.id} />
-        </Stage>
+        </PreviewArea>
       );
     case "background":
       return (
-        <Stage>
+        <PreviewArea>
           <Scene sceneId={DEFAULT_SCENE_ID} />
           <AnimatedBackground backgroundId={reward.id} isPlaying={isVisible} />
-        </Stage>
+        </PreviewArea>
       );
   }
 }

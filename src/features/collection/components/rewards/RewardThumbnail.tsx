@@ -7,7 +7,7 @@ import { findLock } from "../../../../core/progress/rewardAccess";
 import type { Reward } from "../../../../models/Reward";
 import { radius } from "../../../../theme/tokens";
 import { useRewardAccess } from "../../hooks/useRewardAccess";
-import { ArtPlate } from "../ArtPlate";
+import { ArtTile } from "../ArtTile";
 import { BackgroundSample } from "./BackgroundSample";
 import { LockMark } from "./LockMark";
 import { TitlePennant } from "./TitlePennant";
@@ -34,9 +34,9 @@ export function RewardThumbnail({ reward }: { reward: Reward }): ReactNode {
   const lock = findLock(reward.id, useRewardAccess());
 
   return (
-    <ArtPlate $size={THUMBNAIL_SIZE} $radius={radius.md}>
+    <ArtTile $size={THUMBNAIL_SIZE} $radius={radius.md}>
       <RewardDrawing reward={reward} />
       {lock && <LockMark lock={lock} />}
-    </ArtPlate>
+    </ArtTile>
   );
 }

@@ -6,6 +6,7 @@ import { ListRow } from "../../../../components/ListRow";
 import { SearchableSelectRow } from "../../../../components/SearchableSelectRow";
 import { Section } from "../../../../components/Section";
 import { SelectRow } from "../../../../components/SelectRow";
+import { isolateSignedNumbers } from "../../../../core/i18n/isolateSignedNumbers";
 import { PRAYER_METHODS } from "../../../../core/prayer/prayerMethods";
 import { changePrayerMethod } from "../../../../core/prayer/updatePrayerConfig";
 import { useFormatter } from "../../../../hooks/useFormatter";
@@ -38,7 +39,7 @@ export function CalculationSection({ config }: { config: PrayerConfig }): ReactN
         options={PRAYER_METHOD_IDS.map((id) => ({
           value: id,
           label: PRAYER_METHODS[id].name,
-          description: describeMethod(t, formatter, id),
+          description: isolateSignedNumbers(describeMethod(t, formatter, id)),
         }))}
         value={config.method}
         onChange={(method) => saveConfig(changePrayerMethod(config, method))}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Option } from "../../../../components/RadioRow";
 import { SelectRow } from "../../../../components/SelectRow";
+import { isolateSignedNumbers } from "../../../../core/i18n/isolateSignedNumbers";
 import { getHijriDate } from "../../../../core/prayer/hijriDate";
 import { MAX_HIJRI_ADJUSTMENT_DAYS, type PrayerConfig } from "../../../../models/PrayerConfig";
 import { useLocationClock } from "../../hooks/useLocationClock";
@@ -22,7 +23,8 @@ export function HijriAdjustmentRow({ config }: { config: PrayerConfig }): ReactN
 
   function createOption(value: number): Option<number> {
     const date = formatHijriDate(t, getHijriDate({ ...config, hijriAdjustmentDays: value }, today));
-    return { value, label: value === 0 ? date : `${date} (${formatOffset(t, value, "days")})` };
+    const offset = isolateSignedNumbers(formatOffset(t, value, "days"));
+    return { value, label: value === 0 ? date : `${date} (${offset})` };
   }
 
   return (

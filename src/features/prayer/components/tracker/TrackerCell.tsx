@@ -6,7 +6,7 @@ import { AppText } from "../../../../components/AppText";
 import { Touchable } from "../../../../components/Touchable";
 import { parseLocalDate } from "../../../../core/time/localDate";
 import { useFormatter } from "../../../../hooks/useFormatter";
-import { radius, spacing, touchTarget } from "../../../../theme/tokens";
+import { radius, touchTarget } from "../../../../theme/tokens";
 import { usePrayerLog } from "../../hooks/usePrayerLog";
 import { describeDoneCount } from "../../services/prayerTexts";
 import { SegmentRing } from "./SegmentRing";
@@ -27,8 +27,7 @@ const Target = styled(Touchable)`
 `;
 
 const Cell = styled.View<{ $isSelected: boolean }>`
-  min-height: 70px;
-  padding-bottom: ${spacing.xs}px;
+  min-height: 65px;
   border-radius: ${radius.md}px;
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primaryContainer : theme.colors.card)};
 `;

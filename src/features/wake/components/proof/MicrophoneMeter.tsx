@@ -10,22 +10,22 @@ const BAR_COUNT = 20;
 const MIN_BAR_HEIGHT = 12;
 const BAR_HEIGHT_STEP = 1.5;
 
-const litBarCountAtom = atom((get) => Math.round(get(microphoneLevelAtom) * BAR_COUNT));
+const activeBarCountAtom = atom((get) => Math.round(get(microphoneLevelAtom) * BAR_COUNT));
 
 // As tall as the Listen button that it replaces, so that the number pad does not move.
 const Meter = styled(Row)`
   height: ${touchTarget.ringing}px;
 `;
 
-const Bar = styled.View<{ $height: number; $isLit: boolean }>`
+const Bar = styled.View<{ $height: number; $isActive: boolean }>`
   flex: 1;
   height: ${({ $height }) => $height}px;
   border-radius: ${radius.full}px;
-  background-color: ${({ theme, $isLit }) => theme.colors[$isLit ? "primary" : "onSurfaceDisabled"]};
+  background-color: ${({ theme, $isActive }) => theme.colors[$isActive ? "primary" : "onSurfaceDisabled"]};
 `;
 
 export function MicrophoneMeter(): ReactNode {
-  const litBarCount = useAtomValue(litBarCountAtom);
+  const activeBarCount = useAtomValue(activeBarCountAtom);
 
   return (
     <Meter aria-hidden $gap="sm">
@@ -33,7 +33,7 @@ export function MicrophoneMeter(): ReactNode {
         <Bar
           key={index}
           $height={MIN_BAR_HEIGHT + index * BAR_HEIGHT_STEP}
-          $isLit={index < litBarCount}
+          $isActive={index < activeBarCount}
         />
       ))}
     </Meter>

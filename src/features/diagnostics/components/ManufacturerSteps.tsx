@@ -5,14 +5,14 @@ import { ListRow } from "../../../components/ListRow";
 import { Section } from "../../../components/Section";
 import { useRunAction } from "../../../hooks/useRunAction";
 
-const MAKER_PATTERNS = [
-  { maker: "samsung", pattern: /samsung/i },
-  { maker: "xiaomi", pattern: /xiaomi|redmi|poco/i },
-  { maker: "huawei", pattern: /huawei|honor/i },
+const MANUFACTURER_PATTERNS = [
+  { stepsKey: "samsung", pattern: /samsung/i },
+  { stepsKey: "xiaomi", pattern: /xiaomi|redmi|poco/i },
+  { stepsKey: "huawei", pattern: /huawei|honor/i },
 ] as const;
 
-/** The maker's own battery limits are invisible to apps, so the steps show whatever the check says. */
-export function MakerSteps(): ReactNode {
+/** A manufacturer's battery limits are invisible to apps, so the steps show whatever the check says. */
+export function ManufacturerSteps(): ReactNode {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const [manufacturer, setManufacturer] = useState<string | null>(null);
@@ -26,14 +26,15 @@ export function MakerSteps(): ReactNode {
   }, [runAction, t]);
 
   if (manufacturer === null) return null;
-  const maker = MAKER_PATTERNS.find(({ pattern }) => pattern.test(manufacturer))?.maker ?? "other";
+  const stepsKey =
+    MANUFACTURER_PATTERNS.find(({ pattern }) => pattern.test(manufacturer))?.stepsKey ?? "other";
 
   return (
     <Section>
       <ListRow
         icon="battery-alert-variant-outline"
         title={manufacturer}
-        description={t(`diagnostics.makerSteps.${maker}`)}
+        description={t(`diagnostics.makerSteps.${stepsKey}`)}
         onPress={() =>
           runAction(
             ({ permissions }) => permissions.openSettings("battery"),

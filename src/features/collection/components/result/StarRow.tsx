@@ -6,12 +6,12 @@ import { Row } from "../../../../components/layout";
 import type { Morning } from "../../../../models/Morning";
 import { STAR_IDS } from "../../../../models/stars";
 import { radius, spacing } from "../../../../theme/tokens";
-import { Entrance } from "./Entrance";
+import { EntranceAnimation } from "./EntranceAnimation";
 import { getStarDelayMs } from "./timeline";
 
 const STAR_SIZE = 64;
 
-const Plate = styled(Row)`
+const Container = styled(Row)`
   align-self: center;
   gap: ${spacing.md}px;
   padding: ${spacing.md}px ${spacing.xl}px;
@@ -23,21 +23,21 @@ const EarnedLayer = styled.View`
   position: absolute;
 `;
 
-export function StarPlate({ stars }: Pick<Morning, "stars">): ReactNode {
+export function StarRow({ stars }: Pick<Morning, "stars">): ReactNode {
   return (
-    <Plate>
+    <Container>
       {STAR_IDS.map((starId, index) => (
         <Row key={starId}>
           <Star isEarned={false} size={STAR_SIZE} />
           {stars[starId] && (
             <EarnedLayer>
-              <Entrance delayMs={getStarDelayMs(index)} initialScale={2.2}>
+              <EntranceAnimation delayMs={getStarDelayMs(index)} initialScale={2.2}>
                 <Star isEarned size={STAR_SIZE} />
-              </Entrance>
+              </EntranceAnimation>
             </EarnedLayer>
           )}
         </Row>
       ))}
-    </Plate>
+    </Container>
   );
 }

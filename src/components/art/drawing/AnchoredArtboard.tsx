@@ -7,7 +7,7 @@ import type { Point } from "./geometry";
 /** Pieces, clocks and other free-standing objects rest on this line of their `Artboard`. */
 const BASELINE_Y = 112;
 
-interface StandingProps {
+interface AnchoredArtboardProps {
   /** Where the center of the object's base goes. */
   base: Point;
   scale: number;
@@ -15,7 +15,7 @@ interface StandingProps {
 }
 
 /** Places a free-standing object, drawn to fill an `Artboard`, inside another drawing. */
-export function Standing({ base, scale, children }: StandingProps): ReactElement {
+export function AnchoredArtboard({ base, scale, children }: AnchoredArtboardProps): ReactElement {
   return (
     <G
       transform={`translate(${base}) scale(${scale}) translate(${-ARTBOARD_SIZE / 2} ${-BASELINE_Y})`}

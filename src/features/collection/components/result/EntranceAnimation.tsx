@@ -5,14 +5,18 @@ import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 
 const DURATION_MS = 400;
 
-interface EntranceProps {
+interface EntranceAnimationProps {
   delayMs: number;
   initialScale?: number;
   children: ReactNode;
 }
 
 /** Fades and scales its children in. They take their space, and reach screen readers, at once. */
-export function Entrance({ delayMs, initialScale = 0.94, children }: EntranceProps): ReactNode {
+export function EntranceAnimation({
+  delayMs,
+  initialScale = 0.94,
+  children,
+}: EntranceAnimationProps): ReactNode {
   const fraction = useAnimatedNumber({ from: 0, to: 1, delayMs, durationMs: DURATION_MS });
   const style = useAnimatedStyle(() => ({
     opacity: fraction.get(),
