@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import styled from "styled-components/native";
-
 import { radius, spacing } from "../theme/tokens";
 import { AppButton } from "./AppButton";
 import { AppModal } from "./AppModal";
 import { AppText } from "./AppText";
-import { Row } from "./layout";
+import { Row, Column } from "./layout";
 
 interface ConfirmDialogProps {
   title: string;
@@ -53,14 +52,14 @@ export function ConfirmDialog({
     <AppModal title={title} onClose={onCancel}>
       <Backdrop>
         <Panel>
-          <AppText role="heading" variant="titleLarge">
-            {title}
-          </AppText>
-          {message !== undefined && (
-            <ScrollView>
-              <AppText color="onSurfaceVariant">{message}</AppText>
-            </ScrollView>
-          )}
+          <ScrollView tabIndex={0}>
+            <Column $gap="lg">
+              <AppText role="heading" variant="titleLarge">
+                {title}
+              </AppText>
+              {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
+            </Column>
+          </ScrollView>
           <Actions>
             <AppButton
               variant="text"

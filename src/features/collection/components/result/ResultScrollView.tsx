@@ -1,7 +1,6 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-
 import { useIsScreenVisible } from "../../../../hooks/useIsScreenVisible";
 import { spacing } from "../../../../theme/tokens";
 import { SCROLL_DELAY_MS } from "./timeline";
@@ -30,6 +29,7 @@ export function ResultScrollView({ hasUnlocks, children }: ResultScrollViewProps
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       persistentScrollbar
       contentContainerStyle={CONTENT_STYLE}
       onScrollBeginDrag={() => setHasUserScrolled(true)}

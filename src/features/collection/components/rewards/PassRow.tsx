@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
-
 import { AppText } from "../../../../components/AppText";
 import { Fill, Row } from "../../../../components/layout";
 import type { Reward } from "../../../../models/Reward";
@@ -30,8 +29,10 @@ export function PassRow({ reward }: { reward: Reward }): ReactNode {
         <RewardCard>
           <RewardThumbnail reward={reward} />
           <Fill>
-            <AppText variant="titleMedium">{getItemName(t, reward.id)}</AppText>
-            <AppText variant="bodySmall" color="onSurfaceVariant">
+            <AppText variant="titleMedium" maxFontSizeMultiplier={1.3}>
+              {getItemName(t, reward.id)}
+            </AppText>
+            <AppText variant="bodySmall" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
               {t(`rewards.types.${reward.type}`)}
             </AppText>
             <RewardTags reward={reward} />

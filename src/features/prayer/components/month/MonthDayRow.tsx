@@ -2,7 +2,6 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewProps } from "react-native";
 import styled from "styled-components/native";
-
 import { AppText, type ColorName, TabularText } from "../../../../components/AppText";
 import type { MonthTableRow } from "../../../../core/prayer/computeMonthTable";
 import { getWeekday, parseLocalDate } from "../../../../core/time/localDate";
@@ -91,7 +90,7 @@ export const MonthDayRow = memo(function MonthDayRow({
         <AppText variant="labelLarge" color={colors.content}>
           {localizeDigits(parseLocalDate(date).day)}
         </AppText>
-        <AppText variant="labelSmall" color={colors.detail} numberOfLines={1}>
+        <AppText variant="labelSmall" color={colors.detail} numberOfLines={1} adjustsFontSizeToFit>
           {formatDate(date, "weekdayShort")}
         </AppText>
       </DateCell>
