@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import styled from "styled-components/native";
+
 import { radius, spacing } from "../theme/tokens";
 import { AppButton } from "./AppButton";
 import { AppModal } from "./AppModal";
 import { AppText } from "./AppText";
-import { Row, Column } from "./layout";
+import { Column, Row } from "./layout";
 
 interface ConfirmDialogProps {
   title: string;

@@ -23,8 +23,9 @@ const Bar = styled(Row)`
   background-color: ${({ theme }) => theme.colors.inverseSurface};
 `;
 
+// Yoga ignores the basis of a lone child that can both grow and shrink, so the row would not wrap.
 const Message = styled(AppText)`
-  flex: 1 1 200px;
+  flex: 1 0 200px;
   padding: ${spacing.md}px ${spacing.lg}px;
 `;
 

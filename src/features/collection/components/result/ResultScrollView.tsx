@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+
 import { useIsScreenVisible } from "../../../../hooks/useIsScreenVisible";
 import { spacing } from "../../../../theme/tokens";
 import { SCROLL_DELAY_MS } from "./timeline";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
+
 import { AppText } from "../../../../components/AppText";
 import { Fill, Row } from "../../../../components/layout";
 import type { Reward } from "../../../../models/Reward";

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewProps } from "react-native";
 import styled from "styled-components/native";
+
 import { AppText, type ColorName, TabularText } from "../../../../components/AppText";
 import type { MonthTableRow } from "../../../../core/prayer/computeMonthTable";
 import { getWeekday, parseLocalDate } from "../../../../core/time/localDate";

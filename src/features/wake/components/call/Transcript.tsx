@@ -34,7 +34,7 @@ export function Transcript({ call: { transcript, partialText } }: { call: CallSt
   return (
     <Lines $gap="sm" $minHeight={Math.round(height * RESERVED_WINDOW_HEIGHT_RATIO)}>
       {lines.map(({ speaker, text }, index) => (
-        <Bubble key={index} $isReply={speaker === "sleeper"}>
+        <Bubble key={`${index}-${speaker}`} $isReply={speaker === "sleeper"}>
           {speaker === "caller" ? (
             <AppText variant="bodyLarge" color="onScene">
               {text}
