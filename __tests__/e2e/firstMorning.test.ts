@@ -15,8 +15,8 @@ beforeAll(async () => {
 }, BUILD_TIMEOUT_MS);
 
 afterAll(async () => {
-  preview?.stop();
   await browser?.close();
+  await preview?.stop();
 });
 
 it("goes from onboarding to Morning Result in Chromium", async () => {

@@ -2,7 +2,7 @@ import { STANDARD_CALLER_IDS } from "@wakeline/common/callers/callerIds";
 import { TEST_TYPES } from "@wakeline/common/challenge/testTypes";
 
 import { addDaysToDate, listDates } from "../../src/core/time/localDate";
-import { addMinutesToTime } from "../../src/core/time/timeDraft";
+import { addMinutesToTime } from "../../src/core/time/localTime";
 import type { Morning } from "../../src/models/Morning";
 import { DEFAULT_SETTINGS } from "../../src/models/Settings";
 import { buildAlarm } from "../../test/builders/buildAlarm";

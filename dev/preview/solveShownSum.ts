@@ -1,7 +1,7 @@
 import { computeAnswer } from "@wakeline/common/challenge/arithmetic";
 import type { FrameLocator, Page } from "playwright-core";
 
-const SUM_PATTERN = /(\d+) ([+−×]) (\d+)/;
+const SUM_PATTERN = /(\d+)\s([+−×])\s(\d+)/;
 const OPERATORS_BY_SYMBOL: Record<string, "+" | "-" | "*"> = { "+": "+", "−": "-", "×": "*" };
 
 /** Returns the answer to the sum that a call shows. */

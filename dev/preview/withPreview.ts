@@ -11,7 +11,7 @@ export async function withPreview(
   const browser = await launchChromium(chromiumFlags);
   try {
     const { url, stop } = await startPreviewServer();
-    await task(browser, `${url}phone.html`).finally(stop);
+    await task(browser, `${url}/phone.html`).finally(stop);
   } finally {
     await browser.close();
   }

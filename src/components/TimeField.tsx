@@ -3,12 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import styled from "styled-components/native";
 
-import {
-  addMinutesToTime,
-  createTimeDraft,
-  parseTimeDraft,
-  type TimeDraft,
-} from "../core/time/timeDraft";
+import { addMinutesToTime } from "../core/time/localTime";
+import { createTimeDraft, parseTimeDraft, type TimeDraft } from "../core/time/timeDraft";
 import { useAnnounce } from "../hooks/useAnnouncement";
 import { useFormatter } from "../hooks/useFormatter";
 import { radius } from "../theme/tokens";

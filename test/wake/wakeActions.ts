@@ -8,7 +8,7 @@ import { buildAlarm } from "../builders/buildAlarm";
 import { createFakePhone } from "../createFakePhone";
 import { renderApp, type RenderedApp } from "../renderApp";
 
-const SUM_PATTERN = /(\d+) ([+−×]) (\d+)/;
+const SUM_PATTERN = /(\d+)\s([+−×])\s(\d+)/;
 const OPERATORS = { "+": "+", "−": "-", "×": "*" } as const;
 const POLL_INTERVAL_MS = 500;
 const MAX_TURN_DURATION_MS = 30_000;

@@ -2,8 +2,6 @@ import { normalizeDigits } from "@wakeline/common/text/normalizeDigits";
 
 import { joinTime, splitTime } from "./localTime";
 
-export { addMinutesToTime } from "./localTime";
-
 /** A time as it is typed. `period` is null on a 24-hour clock. */
 export interface TimeDraft {
   hourText: string;

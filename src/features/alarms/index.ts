@@ -8,6 +8,7 @@ import { HomeScreen } from "./screens/HomeScreen";
 import { recordFiredOccurrences } from "./services/recordFiredOccurrences";
 import { watchPrayerConfig } from "./services/watchPrayerConfig";
 
+export { FailureNotices } from "./components/FailureNotices";
 export { ProofFields } from "./components/ProofFields";
 export { ScheduleFields } from "./components/ScheduleFields";
 export { WakeFields } from "./components/WakeFields";

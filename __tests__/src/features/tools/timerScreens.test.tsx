@@ -137,6 +137,15 @@ describe("the timer list", () => {
     },
   );
 
+  it("reports a timer that could not be scheduled", async () => {
+    const app = await renderTool("Timers");
+    jest.spyOn(app.phone.notifier, "schedule").mockRejectedValue(new Error("refused"));
+
+    await app.press("Start: 5 min");
+
+    expect(screen.getByText(/couldn’t be scheduled/)).toBeVisible();
+  });
+
   it("reports a timer that could not be saved", async () => {
     const app = await renderTool("Timers");
     jest.spyOn(app.phone.storage, "setItem").mockRejectedValue(new Error("disk full"));

@@ -6,7 +6,7 @@ import { Section } from "../../../components/Section";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { ToggleRow } from "../../../components/ToggleRow";
 import { spacing } from "../../../theme/tokens";
-import type { TemplateForm } from "../hooks/useTemplateForm";
+import type { TemplateForm } from "./TemplateForm";
 
 const PROOF_DELAYS_MIN = [0, 5, 10] as const;
 

@@ -15,9 +15,9 @@ import { MINUTE_MS } from "../../../core/time/units";
 import { toLocalTime } from "../../../core/time/zonedTime";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useAlarmCalendar } from "../hooks/useAlarmCalendar";
-import type { TemplateForm } from "../hooks/useTemplateForm";
 import { findFirstRingMs } from "../services/findFirstRingMs";
 import { setFajrMode } from "../services/setFajrMode";
+import type { TemplateForm } from "./TemplateForm";
 
 interface ScheduleFieldsProps {
   form: TemplateForm;

@@ -9,8 +9,8 @@ import { useFormatter } from "../../../hooks/useFormatter";
 import { GIVE_UP_DELAY_MS } from "../../../models/difficulty";
 import { CallerRow } from "../../callers";
 import { SceneRow } from "../../collection";
-import type { TemplateForm } from "../hooks/useTemplateForm";
 import { QuietToneFields } from "./QuietToneFields";
+import type { TemplateForm } from "./TemplateForm";
 
 const TEST_CHOICES = [...TEST_TYPES, "callerChoice"] as const;
 

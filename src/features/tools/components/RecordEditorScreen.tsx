@@ -12,7 +12,7 @@ interface RecordEditorScreenProps {
   /** Selects the title. */
   subject: "events" | "habits";
   editor: RecordEditor<EditableRecord>;
-  /** The date or the days, below which `editor.problem` is shown. */
+  /** The date or the days, below which `editor.validationError` is shown. */
   children: ReactNode;
 }
 
@@ -22,7 +22,7 @@ export function RecordEditorScreen({
   children,
 }: RecordEditorScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { form, problem, submitForm, deleteRecord } = editor;
+  const { form, validationError, submitForm, deleteRecord } = editor;
 
   return (
     <EditorScreen
@@ -36,7 +36,7 @@ export function RecordEditorScreen({
       </Card>
       <Column $gap="xs">
         {children}
-        <FieldError message={problem} />
+        <FieldError message={validationError} />
       </Column>
       <LabelField value={form.values.label} onChange={(label) => form.changeValues({ label })} />
     </EditorScreen>

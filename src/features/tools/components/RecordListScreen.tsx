@@ -2,15 +2,16 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
+import type { ListRecord, RecordList } from "../../../atoms/recordLists";
 import { AddButton } from "../../../components/AddButton";
 import { AppButton } from "../../../components/AppButton";
 import { EmptyState } from "../../../components/EmptyState";
 import { Column } from "../../../components/layout";
 import { Screen } from "../../../components/Screen";
 import { LIST_CONTENT_STYLE } from "../../../components/ScrollContent";
+import { useRecordActions } from "../../../hooks/useRecordActions";
+import { FailureNotices } from "../../alarms";
 import { ReadinessNotice } from "../../diagnostics";
-import { useRecordActions } from "../hooks/useRecordActions";
-import type { ListRecord, RecordList } from "../services/recordLists";
 
 interface RecordListScreenProps<T extends ListRecord> {
   /** Selects the texts and the illustration. */
@@ -47,6 +48,7 @@ export function RecordListScreen<T extends ListRecord>(props: RecordListScreenPr
         ListHeaderComponent={
           <Column $gap="md">
             <ReadinessNotice />
+            <FailureNotices />
             {header}
           </Column>
         }

@@ -17,7 +17,7 @@ export function useEventEditor(eventId: string | undefined): EventEditor {
   const { clock } = useServices();
   const window = useUpcomingWindow();
 
-  function findProblem(event: OneOffEvent): string | undefined {
+  function validateRecord(event: OneOffEvent): string | undefined {
     // The event's time can pass between the last render and Save, so the clock is read again.
     const currentWindow = createPlanningWindow(clock.getNowMs(), window.timeZone, 0);
     return isEventUpcoming(event, currentWindow) ? undefined : t("events.inPast");
@@ -27,7 +27,7 @@ export function useEventEditor(eventId: string | undefined): EventEditor {
     list: EVENT_LIST,
     recordId: eventId,
     createRecord: (id) => createDefaultEvent(id, window),
-    findProblem,
+    validateRecord,
   });
   return { ...editor, today: window.today };
 }

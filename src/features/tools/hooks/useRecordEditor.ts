@@ -18,13 +18,13 @@ interface RecordEditorOptions<T extends EditableRecord> {
   /** Values that saving always sets. */
   savedValues?: Partial<T>;
   /** Checks the fields other than the label and the time's format. */
-  findProblem: (record: T) => string | undefined;
+  validateRecord: (record: T) => string | undefined;
 }
 
 export interface RecordEditor<T> {
   form: TimeForm<T>;
-  /** The result of `findProblem` for the current values. */
-  problem: string | undefined;
+  /** The result of `validateRecord` for the current values. */
+  validationError: string | undefined;
   submitForm: EditorAction;
   /** Undefined for a new record. */
   deleteRecord: EditorAction | undefined;
@@ -34,7 +34,7 @@ export interface RecordEditor<T> {
 export function useRecordEditor<T extends EditableRecord>(
   options: RecordEditorOptions<T>,
 ): RecordEditor<T> {
-  const { list, recordId, createRecord, savedValues, findProblem } = options;
+  const { list, recordId, createRecord, savedValues, validateRecord } = options;
   const validateLabel = useLengthValidator(MAX_LABEL_LENGTH);
   const { initialRecord, submitRecord, deleteRecord } = useEditedRecord(
     list,
@@ -46,9 +46,9 @@ export function useRecordEditor<T extends EditableRecord>(
 
   return {
     form,
-    problem: findProblem(record),
+    validationError: validateRecord(record),
     submitForm: () =>
-      submitRecord(record, validateLabel(record.label) ?? form.timeError ?? findProblem(record)),
+      submitRecord(record, validateLabel(record.label) ?? form.timeError ?? validateRecord(record)),
     deleteRecord,
   };
 }

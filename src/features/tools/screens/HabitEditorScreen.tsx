@@ -19,7 +19,7 @@ export function HabitEditorScreen(): ReactNode {
     recordId: habitId,
     createRecord: createDefaultHabit,
     savedValues: { enabled: true },
-    findProblem: ({ days }) => (days.length === 0 ? t("habits.noDays") : undefined),
+    validateRecord: ({ days }) => (days.length === 0 ? t("habits.noDays") : undefined),
   });
   const { values, changeValues } = editor.form;
 

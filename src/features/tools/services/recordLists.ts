@@ -3,8 +3,6 @@ import { MAX_HABIT_COUNT } from "../../../models/Habit";
 import { MAX_EVENT_COUNT } from "../../../models/OneOffEvent";
 import { MAX_TIMER_COUNT } from "../../../models/Timer";
 
-export type { ListRecord, RecordList } from "../../../atoms/recordLists";
-
 export const TIMER_LIST = { listAtom: timerListAtom, limit: MAX_TIMER_COUNT };
 export const EVENT_LIST = { listAtom: eventListAtom, limit: MAX_EVENT_COUNT };
 export const HABIT_LIST = { listAtom: habitListAtom, limit: MAX_HABIT_COUNT };

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Toggle } from "../../../../components/Toggle";
 import { getHabitTitle } from "../../../../core/tools/titles";
 import { useFormatter } from "../../../../hooks/useFormatter";
+import { useRecordActions } from "../../../../hooks/useRecordActions";
 import type { Habit } from "../../../../models/Habit";
-import { useRecordActions } from "../../hooks/useRecordActions";
 import { HABIT_LIST } from "../../services/recordLists";
 import { RecordCard } from "../RecordCard";
 

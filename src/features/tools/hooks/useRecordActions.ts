@@ -1,1 +1,0 @@
-export { useRecordActions } from "../../../hooks/useRecordActions";
