@@ -1,5 +1,9 @@
 module.exports = {
   presets: ["module:@react-native/babel-preset"],
-  // zod needs the first plugin. The worklets plugin must be last.
-  plugins: ["@babel/plugin-transform-export-namespace-from", "react-native-worklets/plugin"],
+  // React Compiler must be first and the worklets plugin last. zod needs the one between them.
+  plugins: [
+    "babel-plugin-react-compiler",
+    "@babel/plugin-transform-export-namespace-from",
+    "react-native-worklets/plugin",
+  ],
 };

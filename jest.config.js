@@ -11,6 +11,8 @@ const UNTRANSPILED_PACKAGES = [
 const transformIgnorePatterns = [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`];
 
 module.exports = {
+  // Jest's default leaves a core idle, which on two cores doubles the duration.
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     {

@@ -329,7 +329,7 @@ describe("access", () => {
 
       const app = await ringAlarm(alarm);
 
-      const [expression = ""] = readShownText(/(\d+ . \d+)/);
+      const [expression = ""] = readShownText(/(\d+\s.\s\d+)/);
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
         expect.stringContaining(expression),
       );

@@ -12,21 +12,19 @@ const define = {
 
 const moduleTypes = { ".js": "jsx" } as const;
 
-const WORKLET_PATH_PATTERN = /\.tsx?$|react-native-gesture-handler.*\.js$/;
-const WORKLET_CODE_PATTERN = /react-native-(reanimated|gesture-handler)|worklet/;
-
-/** Runs Reanimated's Babel plugin, as Metro does. */
-function createWorkletsPlugin(): Plugin {
+function createBabelPlugin(babelPluginName: string, filter: { id: RegExp; code?: RegExp }): Plugin {
   return {
-    name: "worklets",
+    name: babelPluginName,
+    enforce: "pre",
     transform: {
-      filter: { id: WORKLET_PATH_PATTERN, code: WORKLET_CODE_PATTERN },
+      filter,
       async handler(code, filename) {
         const result = await transformAsync(code, {
           filename,
           configFile: false,
-          parserOpts: { plugins: ["jsx"] },
-          plugins: ["react-native-worklets/plugin"],
+          parserOpts: { plugins: filename.endsWith(".ts") ? [] : ["jsx"] },
+          plugins: [babelPluginName],
+          presets: ["@babel/preset-typescript"],
           retainLines: true,
         });
         return result?.code;
@@ -34,6 +32,15 @@ function createWorkletsPlugin(): Plugin {
     },
   };
 }
+
+// The same two Babel plugins as in babel.config.js.
+const reactCompilerPlugin = createBabelPlugin("babel-plugin-react-compiler", {
+  id: /(\.tsx|\/use\w+\.ts)$/,
+});
+const workletsPlugin = createBabelPlugin("react-native-worklets/plugin", {
+  id: /\.tsx?$|react-native-gesture-handler.*\.js$/,
+  code: /react-native-(reanimated|gesture-handler)|worklet/,
+});
 
 export default defineConfig({
   build: {
@@ -45,15 +52,16 @@ export default defineConfig({
   cacheDir: "../../node_modules/.vite",
   define,
   optimizeDeps: {
+    include: ["react/compiler-runtime"],
     rolldownOptions: {
       moduleTypes,
-      plugins: [createWorkletsPlugin()],
+      plugins: [workletsPlugin],
       resolve: { extensions },
       transform: { define },
     },
   },
   oxc: { jsx: { runtime: "automatic" } },
-  plugins: [createWorkletsPlugin()],
+  plugins: [reactCompilerPlugin, workletsPlugin],
   publicDir: "../../assets/sounds",
   resolve: { alias: [{ find: /^react-native$/, replacement: "react-native-web" }], extensions },
   server: { host: "127.0.0.1" },

@@ -3,11 +3,9 @@ import { z } from "zod";
 
 import { defineDocument } from "../core/storage/documents";
 import { clockReadingSchema } from "../models/ClockReading";
-import { localDateSchema } from "../models/primitives";
+import { liveQuotaSchema } from "../models/LiveQuota";
 import { subscriptionSchema } from "../models/Subscription";
 import { createStoredAtom } from "./storedAtom";
-
-const liveQuotaSchema = z.object({ date: localDateSchema, callsUsed: z.int().min(0) });
 
 export const liveQuotaAtom = createStoredAtom(
   defineDocument("liveQuota", liveQuotaSchema.nullable(), null),

@@ -56,6 +56,7 @@ export function TimeField({ value, onChange }: TimeFieldProps): ReactNode {
   }
 
   function renderInput(name: "hour" | "minute"): ReactNode {
+    const textKey = `${name}Text` as const;
     const field = t(`time.${name}`);
     return (
       <CenteredColumn>
@@ -73,8 +74,8 @@ export function TimeField({ value, onChange }: TimeFieldProps): ReactNode {
           selectTextOnFocus
           allowFontScaling={false}
           $isInvalid={violatedRange?.field === name}
-          value={localizeDigits(value[`${name}Text`])}
-          onChangeText={(text: string) => onChange({ ...value, [`${name}Text`]: text })}
+          value={localizeDigits(value[textKey])}
+          onChangeText={(text: string) => onChange({ ...value, [textKey]: text })}
         />
         <IconAction
           icon="chevron-down"

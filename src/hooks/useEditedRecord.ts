@@ -23,11 +23,12 @@ export function useEditedRecord<T extends ListRecord>(
 ): EditedRecord<T> {
   const { random, store } = useServices();
   const { deleteRecord, saveRecord } = useRecordActions(list);
-  const [initialRecord] = useState(() => findStoredRecord() ?? createRecord(random.createUuid()));
 
   function findStoredRecord(): T | undefined {
     return store.get(list.listAtom).find(({ id }) => id === recordId);
   }
+
+  const [initialRecord] = useState(() => findStoredRecord() ?? createRecord(random.createUuid()));
 
   async function submitRecord(record: T, validationError: string | undefined): Promise<boolean> {
     const isValid = validationError === undefined;

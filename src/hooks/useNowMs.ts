@@ -1,9 +1,10 @@
 import { useEffect, useReducer } from "react";
 
+import { useClockReading } from "./useClockReading";
 import { useIsScreenVisible } from "./useIsScreenVisible";
 import { useServices } from "./useServices";
 
-/** Returns the wall-clock time, and re-renders at each multiple of `intervalMs` while visible. */
+/** Returns the time rounded down to `intervalMs`, and re-renders when it changes while visible. */
 export function useNowMs(intervalMs: number): number {
   const { clock } = useServices();
   const isVisible = useIsScreenVisible();
@@ -15,5 +16,5 @@ export function useNowMs(intervalMs: number): number {
     return () => clearTimeout(timer);
   }, [clock, intervalMs, isVisible, tickCount]);
 
-  return clock.getNowMs();
+  return Math.floor(useClockReading().epochMs / intervalMs) * intervalMs;
 }

@@ -1,4 +1,4 @@
-import { hexFromArgb, TonalPalette } from "@material/material-color-utilities";
+import { Hct, hexFromArgb } from "@material/material-color-utilities";
 import type { MD3Theme } from "react-native-paper";
 
 import type { ThemeDefinition } from "./themeDefinitions";
@@ -21,9 +21,8 @@ export function createColors(definition: ThemeDefinition, scheme: ColorScheme): 
     hue,
     chroma,
   }: ThemeDefinition["primary"]): (lightTone: number, darkTone: number) => string {
-    const palette = TonalPalette.fromHueAndChroma(hue, chroma);
     return (lightTone, darkTone) =>
-      hexFromArgb(palette.tone(scheme === "light" ? lightTone : darkTone));
+      hexFromArgb(Hct.from(hue, chroma, scheme === "light" ? lightTone : darkTone).toInt());
   }
 
   const getPrimary = createToneSelector(definition.primary);

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
+import { Deferred } from "../../Deferred";
 import type { Point } from "./geometry";
 
 export const ARTBOARD_SIZE = 120;
@@ -17,7 +18,7 @@ export function Artboard({ size, children }: ArtboardProps): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`0 0 ${ARTBOARD_SIZE} ${ARTBOARD_SIZE}`}>
-        {children}
+        <Deferred>{children}</Deferred>
       </Svg>
     </View>
   );

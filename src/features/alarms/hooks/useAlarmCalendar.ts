@@ -10,7 +10,7 @@ import { createAlarmCalendar } from "../services/summarizeAlarm";
 
 /** Returns the calendar as of the start of the current minute. */
 export function useAlarmCalendar(): AlarmCalendar {
-  const minuteStartMs = Math.floor(useNowMs(MINUTE_MS) / MINUTE_MS) * MINUTE_MS;
+  const minuteStartMs = useNowMs(MINUTE_MS);
   const timeZone = useAtomValue(timeZoneAtom);
   const prayerConfig = useAtomValue(prayerConfigAtom);
 

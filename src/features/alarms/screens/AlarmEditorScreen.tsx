@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { profileListAtom } from "../../../atoms/profiles";
 import { AppButton } from "../../../components/AppButton";
+import { Deferred } from "../../../components/Deferred";
 import { EditorScreen } from "../../../components/EditorScreen";
 import { LabelField } from "../../../components/LabelField";
 import { Section } from "../../../components/Section";
@@ -34,30 +35,32 @@ export function AlarmEditorScreen(): ReactNode {
     >
       <ScheduleFields form={form} showsCountdown />
       <LabelField value={values.label} onChange={(label) => changeValues({ label })} />
-      <WakeFields form={form} />
-      {!values.quiet && (
-        <AppButton
-          variant="tonal"
-          icon="phone-in-talk-outline"
-          label={t("alarmForm.practice")}
-          onPress={() =>
-            navigation.navigate("PracticeCall", { options: values, isFajr: values.isFajr })
-          }
-        />
-      )}
-      <ProofFields form={form} />
-      <Section>
-        <SelectRow
-          icon="tune-variant"
-          title={t("profiles.profile")}
-          options={profiles.map((profile) => ({
-            value: profile.id,
-            label: getProfileName(t, profile),
-          }))}
-          value={values.profileId}
-          onChange={(profileId) => changeValues({ profileId })}
-        />
-      </Section>
+      <Deferred>
+        <WakeFields form={form} />
+        {!values.quiet && (
+          <AppButton
+            variant="tonal"
+            icon="phone-in-talk-outline"
+            label={t("alarmForm.practice")}
+            onPress={() =>
+              navigation.navigate("PracticeCall", { options: values, isFajr: values.isFajr })
+            }
+          />
+        )}
+        <ProofFields form={form} />
+        <Section>
+          <SelectRow
+            icon="tune-variant"
+            title={t("profiles.profile")}
+            options={profiles.map((profile) => ({
+              value: profile.id,
+              label: getProfileName(t, profile),
+            }))}
+            value={values.profileId}
+            onChange={(profileId) => changeValues({ profileId })}
+          />
+        </Section>
+      </Deferred>
     </EditorScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Deferred } from "../../../components/Deferred";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { BadgeSection } from "../components/BadgeSection";
@@ -17,9 +18,11 @@ export function CollectionScreen(): ReactNode {
       <ScrollContent>
         <LevelCard />
         <PassSection />
-        <CabinetSection />
-        <BadgeSection />
-        <RecentMorningsSection />
+        <Deferred>
+          <CabinetSection />
+          <BadgeSection />
+          <RecentMorningsSection />
+        </Deferred>
       </ScrollContent>
     </Screen>
   );

@@ -15,7 +15,8 @@ export function TestAlarmButton(): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const runAction = useRunAction();
-  const remainingMs = (useAtomValue(testAlarmDueAtAtom) ?? 0) - useNowMs(SECOND_MS);
+  const dueAtMs = useAtomValue(testAlarmDueAtAtom) ?? 0;
+  const remainingMs = dueAtMs - (dueAtMs % SECOND_MS) - useNowMs(SECOND_MS);
   const label =
     remainingMs > 0
       ? t("alarms.rings", { duration: formatDuration(remainingMs, SECOND_MS) })

@@ -9,16 +9,15 @@ import { ListRow } from "../../../components/ListRow";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Section } from "../../../components/Section";
-import { useServices } from "../../../hooks/useServices";
 import { PurchaseControls } from "../components/PurchaseControls";
 import { useAccess } from "../hooks/useAccess";
+import { useRemainingCallCount } from "../hooks/useRemainingCallCount";
 import { describeAccess } from "../services/accessTexts";
-import { countRemainingCalls } from "../services/liveCalls";
 
 export function PremiumScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const services = useServices();
+  const remainingCallCount = useRemainingCallCount();
   const access = useAccess();
 
   return (
@@ -31,7 +30,7 @@ export function PremiumScreen(): ReactNode {
           </AppText>
           {access.hasPremium && (
             <AppText color="onSurfaceVariant" isCentered>
-              {t("premium.callsLeft", { value: countRemainingCalls(services) })}
+              {t("premium.callsLeft", { value: remainingCallCount })}
             </AppText>
           )}
         </CenteredColumn>

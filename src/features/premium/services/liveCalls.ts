@@ -4,17 +4,13 @@ import { entitlementAtom, liveQuotaAtom, subscriptionAtom } from "../../../atoms
 import type { Services } from "../../../atoms/Services";
 import { userSettingsAtom } from "../../../atoms/settings";
 import { toLocalDate } from "../../../core/time/zonedTime";
+import { countUsedCalls, type LiveQuota } from "../../../models/LiveQuota";
 import { renewEntitlement } from "./entitlements";
 import { getAccess, getInstallation } from "./getAccess";
 
-function getTodayQuota({ clock, store }: Services): { date: string; callsUsed: number } {
+function getTodayQuota({ clock, store }: Services): LiveQuota {
   const date = toLocalDate(clock.getNowMs(), clock.getTimeZone());
-  const quota = store.get(liveQuotaAtom);
-  return quota?.date === date ? quota : { date, callsUsed: 0 };
-}
-
-export function countRemainingCalls(services: Services): number {
-  return Math.max(0, MAX_DAILY_CALL_COUNT - getTodayQuota(services).callsUsed);
+  return { date, callsUsed: countUsedCalls(store.get(liveQuotaAtom), date) };
 }
 
 /** A stored receipt counts even after `premiumUntil`, because the subscription may have renewed. */
@@ -22,7 +18,7 @@ export function isLiveCallAllowed(services: Services): boolean {
   const { backend, store } = services;
   if (backend.url === null || store.get(userSettingsAtom).keepCallsOffline) return false;
   return (
-    countRemainingCalls(services) > 0 &&
+    getTodayQuota(services).callsUsed < MAX_DAILY_CALL_COUNT &&
     (getAccess(services).hasPremium || store.get(subscriptionAtom) !== null)
   );
 }

@@ -1,9 +1,8 @@
 import { useEffect, useReducer } from "react";
 
-import { readClock } from "../../../core/time/readClock";
 import { measureElapsedMs } from "../../../core/tools/timeCounter";
+import { useClockReading } from "../../../hooks/useClockReading";
 import { useIsScreenVisible } from "../../../hooks/useIsScreenVisible";
-import { useServices } from "../../../hooks/useServices";
 import type { TimeCounter } from "../../../models/TimeCounter";
 import type { Timer } from "../../../models/Timer";
 
@@ -12,10 +11,9 @@ import type { Timer } from "../../../models/Timer";
  * the caller re-renders whenever that time reaches a multiple of `intervalMs`.
  */
 export function useElapsedMs(counter: TimeCounter, intervalMs: number, limitMs = Infinity): number {
-  const { clock } = useServices();
   const isVisible = useIsScreenVisible();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const elapsedMs = Math.min(measureElapsedMs(counter, readClock(clock)), limitMs);
+  const elapsedMs = Math.min(measureElapsedMs(counter, useClockReading()), limitMs);
   const isCounting = isVisible && counter.runningSince !== null && elapsedMs < limitMs;
 
   useEffect(() => {

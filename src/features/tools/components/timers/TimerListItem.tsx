@@ -10,9 +10,9 @@ import { Card, Fill, Row } from "../../../../components/layout";
 import { SwipeToDelete } from "../../../../components/SwipeToDelete";
 import { getTimerStatus } from "../../../../core/tools/timers";
 import { getTimerTitle } from "../../../../core/tools/titles";
+import { useClockReading } from "../../../../hooks/useClockReading";
 import { useFormatter } from "../../../../hooks/useFormatter";
 import { useRecordActions } from "../../../../hooks/useRecordActions";
-import { useServices } from "../../../../hooks/useServices";
 import type { Timer } from "../../../../models/Timer";
 import { spacing } from "../../../../theme/tokens";
 import { useRemainingMs } from "../../hooks/useElapsedMs";
@@ -34,7 +34,7 @@ const Body = styled(Row)`
 
 export const TimerListItem = memo(function TimerListItem({ timer }: { timer: Timer }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const nowMs = useClockReading().epochMs;
   const formatter = useFormatter();
   const timeZone = useAtomValue(timeZoneAtom);
   const { deleteRecord } = useRecordActions(TIMER_LIST);
@@ -42,7 +42,7 @@ export const TimerListItem = memo(function TimerListItem({ timer }: { timer: Tim
 
   const title = getTimerTitle(t, formatter, timer);
   const status = getTimerStatus(timer, remainingMs);
-  const endTime = formatEndTime(formatter, remainingMs, { nowMs: clock.getNowMs(), timeZone });
+  const endTime = formatEndTime(formatter, remainingMs, { nowMs, timeZone });
   const statusTexts = {
     running: t("timers.endsAt", { time: endTime }),
     paused: t("tools.paused"),
