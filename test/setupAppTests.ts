@@ -1,3 +1,6 @@
+// Imported eagerly, because it registers hooks, which must precede the first test.
+import "@testing-library/react-native";
+
 import failOnConsole from "jest-fail-on-console";
 import { setUpTests } from "react-native-reanimated";
 

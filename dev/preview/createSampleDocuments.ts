@@ -8,7 +8,7 @@ import { DEFAULT_SETTINGS } from "../../src/models/Settings";
 import { buildAlarm } from "../../test/builders/buildAlarm";
 import { buildMorning } from "../../test/builders/buildMorning";
 import { buildHistoryDocuments } from "../../test/collection/buildHistoryDocuments";
-import { buildPrayerConfig } from "../../test/prayer/buildPrayerConfig";
+import { buildPrayerConfig, PRAYER_LOCATIONS } from "../../test/prayer/buildPrayerConfig";
 
 export interface SampleSize {
   alarmCount: number;
@@ -43,7 +43,9 @@ export function createSampleDocuments(
       }),
     ),
     installation: { installId: "sample", trialStartedAt: nowMs },
-    prayerConfig: buildPrayerConfig("london"),
+    prayerConfig: buildPrayerConfig("london", {
+      location: { ...PRAYER_LOCATIONS.london, name: "London" },
+    }),
     settings: { ...DEFAULT_SETTINGS, onboardingStep: "done", keepCallsOffline: true },
   };
 }
