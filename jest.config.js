@@ -13,6 +13,8 @@ const transformIgnorePatterns = [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join(
 module.exports = {
   // Jest's default leaves a core idle, which on two cores doubles the duration.
   maxWorkers: "100%",
+  // A worker retains each finished file's copy of React Native.
+  workerIdleMemoryLimit: "1GB",
   testTimeout: 60_000,
   projects: [
     {

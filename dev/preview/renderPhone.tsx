@@ -6,6 +6,7 @@ import { addDebugStandIns } from "../debug/addDebugStandIns";
 import type { DebugControl } from "../debug/DebugControl";
 import { LOCAL_BACKEND_URL } from "../localBackendUrl";
 import { createBrowserHost } from "./createBrowserHost";
+import { suppressClickAfterDrag } from "./suppressClickAfterDrag";
 
 declare global {
   interface Window {
@@ -20,6 +21,7 @@ const { App } = createApp(dependencies);
 // react-native-web resolves start and end from the nearest `dir` property.
 const rootProps = { dir: dependencies.display.getLayoutDirection(), style: { flex: 1 } };
 
+suppressClickAfterDrag();
 document.dir = rootProps.dir;
 window.debugControls = [...controls, ...host.controls];
 createRoot(document.querySelector("#app")!).render(
