@@ -25,11 +25,11 @@ it.each([
   ["entries that the client prepends", "192.0.2.8, 192.0.2.1", "192.0.2.9, 192.0.2.1"],
   ["another port", "192.0.2.1:1000", "192.0.2.1:2000"],
   ["another address in an IPv6 subnet", "2001:db8::1", "2001:db8::2"],
-])("does not give a new budget for %s", async (_name, firstValue, secondValue) => {
+])("does not give a new rate limit for %s", async (_name, firstValue, secondValue) => {
   expect(await isSecondRequestLimited(1, firstValue, secondValue)).toBe(true);
 });
 
-it("counts socket upgrades against the same budget", async () => {
+it("counts socket upgrades against the same rate limit", async () => {
   const server = await startServer({ environment: { MAX_REQUESTS_PER_MINUTE: "1" } });
   await server.postJson("/entitlement", {});
 

@@ -83,7 +83,7 @@ export function createTurnComposer(options: ComposerOptions): TurnComposer {
     };
   }
 
-  function takeOpening(cue: Cue, signal: AbortSignal): Opening | null {
+  function consumeOpening(cue: Cue, signal: AbortSignal): Opening | null {
     if (cue !== "correctAnswer") return synthesizeLine(cue, signal);
     prepareCorrectOpening();
     const opening = preparedOpening;
@@ -120,7 +120,7 @@ export function createTurnComposer(options: ComposerOptions): TurnComposer {
       const { openingCue, task, isOpeningSufficient, hasQuestion } = TURN_PLANS[turn.kind];
 
       // All three parts start now, so that each is ready when the one before it has been sent.
-      const opening = openingCue && takeOpening(openingCue, signal);
+      const opening = openingCue && consumeOpening(openingCue, signal);
       const request = { task, transcript: turn.transcript, alreadySaid: opening?.line };
       const reaction =
         opening && isOpeningSufficient ? [] : readAhead(generateReaction(turn, request, signal));

@@ -9,10 +9,10 @@ import { getClientAddress } from "./getClientAddress";
 
 const WINDOW_MS = 60_000;
 
-/** One budget per client address, shared by HTTP requests and socket upgrades. */
+/** One rate limit per client address, shared by HTTP requests and socket upgrades. */
 export interface RateLimiter {
   limitRequests: RequestHandler;
-  /** Counts an upgrade, which bypasses Express, and rejects when it exceeds the budget. */
+  /** Counts an upgrade, which bypasses Express, and rejects when it exceeds the rate limit. */
   countUpgrade(request: IncomingMessage): Promise<void>;
   stop(): void;
 }

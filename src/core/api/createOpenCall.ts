@@ -68,7 +68,7 @@ export function createOpenCall(
     }
   }
 
-  function takeTurn(type: "interrupt" | "playbackFinished"): void {
+  function endCallerTurn(type: "interrupt" | "playbackFinished"): void {
     if (callerTurn === null) return;
     const { turnIndex } = callerTurn;
     callerTurn = null;
@@ -90,12 +90,12 @@ export function createOpenCall(
       }
     },
     sendTypedAnswer(text) {
-      takeTurn("interrupt");
+      endCallerTurn("interrupt");
       sendMessage(socket, { type: "typedAnswer", text: text.slice(0, MAX_UTTERANCE_LENGTH) });
     },
-    interruptCaller: () => takeTurn("interrupt"),
+    interruptCaller: () => endCallerTurn("interrupt"),
     reportPlaybackFinished() {
-      if (callerTurn?.hasEnded) takeTurn("playbackFinished");
+      if (callerTurn?.hasEnded) endCallerTurn("playbackFinished");
     },
   };
 }

@@ -66,12 +66,12 @@ function listPairs(text: string): Pair[] {
 }
 
 function parsePairField(text: string, fieldAxis: Axis): CoordinatesResult {
-  const single = parseCoordinate(text);
-  const isSingle = single !== null && single.errorCause === undefined;
+  const singleCoordinate = parseCoordinate(text);
+  const isSingle = singleCoordinate !== null && singleCoordinate.errorCause === undefined;
   const [pair, otherPair] = listPairs(text);
   if (pair === undefined) {
-    if (single === null) return createError("invalidFormat", fieldAxis);
-    const cause = findErrorCause(single, fieldAxis);
+    if (singleCoordinate === null) return createError("invalidFormat", fieldAxis);
+    const cause = findErrorCause(singleCoordinate, fieldAxis);
     return cause
       ? createError(cause, fieldAxis)
       : createError("missing", fieldAxis === "lat" ? "lng" : "lat");

@@ -14,14 +14,14 @@ export function mergeSessions(current: WakeSession, added: WakeSession): WakeSes
     return { ...(isReplaced ? added : current), occurrences };
   }
 
-  const louder = current.options.quiet && !added.options.quiet ? added : current;
+  const louderSession = current.options.quiet && !added.options.quiet ? added : current;
   return {
-    ...louder,
+    ...louderSession,
     id: current.id,
     startedAt: current.startedAt,
     occurrences,
     options: {
-      ...louder.options,
+      ...louderSession.options,
       difficulty: selectHigher(DIFFICULTIES, current.options.difficulty, added.options.difficulty),
       proofDelayMin: current.options.proofDelayMin || added.options.proofDelayMin,
       proofRequiresWater: current.options.proofRequiresWater || added.options.proofRequiresWater,

@@ -98,7 +98,7 @@ it("continues across turns", () => {
   expect(gradeAnswer({ type: "reason" }, ["to catch", "trains"], "en")).toBe("correct");
 });
 
-it("does not add up the leftovers of refusals", () => {
+it("does not count the remaining tokens of refusals", () => {
   expect(gradeAnswer({ type: "reason" }, ["I really don't know", "work"], "en")).toBe("incomplete");
 });
 

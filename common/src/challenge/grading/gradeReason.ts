@@ -39,7 +39,7 @@ function isPromptEcho(terms: Term[], promptText: string): boolean {
 }
 
 /** True for counting ("one two three") and spelling ("a b c"). */
-function isRecital(terms: Term[]): boolean {
+function isCountingOrSpelling(terms: Term[]): boolean {
   return terms.every((term) => term.kind === "number" || /^[a-z]$/.test(getTermText(term)));
 }
 
@@ -54,7 +54,7 @@ export function gradeReason(utterances: string[], lexicon: Lexicon): Grade {
     .filter((utteranceTerms) => !isPromptEcho(utteranceTerms, promptText))
     .flat();
   const countedTerms = terms.filter((term) => COUNTED_KINDS.includes(term.kind));
-  if (isRecital(countedTerms)) return "incomplete";
+  if (isCountingOrSpelling(countedTerms)) return "incomplete";
 
   const tokens = countedTerms.flatMap((term) => term.tokens);
   // A claim may open a real reason ("I am getting up for work"), so it counts as one token.

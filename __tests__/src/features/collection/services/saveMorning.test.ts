@@ -103,9 +103,9 @@ describe("after a failed write", () => {
     return {
       ...storage,
       async setItem(key: string, value: string) {
-        const fails = writeCount++ === writeIndex;
-        if (!fails || isStored) await storage.setItem(key, value);
-        if (fails) throw new Error("Disk full");
+        const shouldFailWrite = writeCount++ === writeIndex;
+        if (!shouldFailWrite || isStored) await storage.setItem(key, value);
+        if (shouldFailWrite) throw new Error("Disk full");
       },
     };
   }

@@ -51,7 +51,7 @@ export function createRecordedCall(services: Services, options: CallOptions): Ca
     return result.cue;
   }
 
-  async function takeReply(signal: AbortSignal, silenceCue: ReplyCue): Promise<void> {
+  async function collectReply(signal: AbortSignal, silenceCue: ReplyCue): Promise<void> {
     const isContinuation = silenceCue === "incompleteAnswer";
     const recognizer = (await speechAvailability) ? services.speechRecognizer : null;
     const text = await recognizeReply(recognizer, {
@@ -65,7 +65,7 @@ export function createRecordedCall(services: Services, options: CallOptions): Ca
     if (text === "") {
       nextTurn = planReplyTurn({ cue: silenceCue, isPassed: false, progress }, locale);
     } else if (gradeReply(text) === "incompleteAnswer") {
-      return takeReply(signal, "incompleteAnswer");
+      return collectReply(signal, "incompleteAnswer");
     }
     onReport({ type: "turnReady" });
   }
@@ -81,7 +81,7 @@ export function createRecordedCall(services: Services, options: CallOptions): Ca
         await playParts(nextTurn, signal);
         if (!signal.aborted) onReport({ type: "turnPlayed" });
       }),
-    listenForReply: () => startPhase((signal) => takeReply(signal, "noInput")),
+    listenForReply: () => startPhase((signal) => collectReply(signal, "noInput")),
     submitAnswer(text) {
       phaseController?.abort();
       gradeReply(text);
