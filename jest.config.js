@@ -14,7 +14,7 @@ module.exports = {
   // Jest's default leaves a core idle, which on two cores doubles the duration.
   maxWorkers: "100%",
   // A worker retains each finished file's copy of React Native.
-  workerIdleMemoryLimit: "2GB",
+  workerIdleMemoryLimit: "1.5GB",
   testTimeout: 60_000,
   projects: [
     {
