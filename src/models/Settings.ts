@@ -1,6 +1,8 @@
+import { MAX_FIRST_NAME_LENGTH } from "@wakeline/common/protocol/limits";
 import { z } from "zod";
 
-export const MAX_NAME_LENGTH = 40;
+/** The server refuses a call with a longer first name. */
+export const MAX_NAME_LENGTH = MAX_FIRST_NAME_LENGTH;
 
 export const THEME_IDS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
 

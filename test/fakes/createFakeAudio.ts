@@ -4,16 +4,10 @@ import type {
   RecognitionOptions,
   SpeechOptions,
 } from "../../src/core/platform/audio";
+import { waitForAbort } from "../../src/features/wake/services/calls/abortSignals";
 
 const PLAYBACK_DURATION_MS = 1_000;
 const PROGRESS_INTERVAL_MS = 250;
-
-function waitForAbort(signal: AbortSignal) {
-  return new Promise<void>((resolve) => {
-    if (signal.aborted) resolve();
-    signal.addEventListener("abort", () => resolve());
-  });
-}
 
 async function simulatePlayback(durationMs: number, { signal, onProgress }: PlaybackOptions) {
   const progressTimer = setInterval(() => onProgress?.(), PROGRESS_INTERVAL_MS);
